@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { isCurrency } from '../currencies';
+import { LIMITS } from '../limits';
+import { id, label, rule, text } from '../rows/fields';
+import { ROLES, type Family, type Membership, type User } from '../rows/people';
+
+export const INVITE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
+export const INVITE_LENGTH = 8;
+export const INVITE_DAYS = 7;
+
+/** A code as people type or paste it. Whether it is a real one is for the server to say. */
+export const typedCode = text(100)
+  .overwrite((code) =>
+    code
+      .normalize('NFKC')
+      .toUpperCase()
+      .replace(/[\s\u200b\u2010-\u2015\u2212-]/g, ''),
+  )
+  .min(1, rule('required'));
+
+const familyName = label(LIMITS.familyName);
+const displayName = label(LIMITS.displayName);
+
+/** `POST /families` */
+export const createFamilyBody = z.object({
+  name: familyName,
+  currency: z.string().trim().toUpperCase().refine(isCurrency, rule('currency')),
+});
+/** `POST /families/join` and `POST /families/preview` */
+export const joinBody = z.object({ code: typedCode });
+/** `PATCH /families/:id` */
+export const renameFamilyBody = z.object({ name: familyName });
+/** `POST /families/:id/members` */
+export const addChildBody = z.object({ displayName, id: id.optional() });
+/** `PATCH /families/:id/members/:userId`. Only a child can be renamed. */
+export const updateMemberBody = z
+  .object({ role: z.enum(ROLES), displayName })
+  .partial()
+  .refine((body) => body.role !== undefined || body.displayName !== undefined, rule('required'));
+
+export interface JoinAnswer {
+  family: Family;
+  membership: Membership;
+}
+
+export interface InvitationPreview {
+  familyName: string;
+}
+
+export interface MemberAnswer {
+  user: User;
+  membership: Membership;
+}

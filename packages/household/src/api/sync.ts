@@ -1,0 +1,35 @@
+import type { PushedRow, PushedTable, Rows, TableName } from '../rows/tables';
+
+/** One entry of `POST /sync/push`. */
+export interface Change {
+  id?: string;
+  table: PushedTable;
+  rowId: string;
+  op: 'upsert' | 'delete';
+  payload?: Record<string, unknown> | null;
+  updatedAt: string;
+  ifAbsent?: boolean;
+}
+
+export type ChangeResult =
+  | { status: 'applied' | 'superseded'; /** Absent after a bare delete of an unknown row. */ row?: PushedRow }
+  | { status: 'rejected'; /** A code, then a colon and details in English. */ reason: string };
+
+export type RejectionCode = 'invalid' | 'unknown_table' | 'other_family' | 'missing_parent' | 'family_full';
+
+export interface PushAnswer {
+  results: ChangeResult[];
+  serverTime: string;
+}
+
+export type RowsByTable = { [Table in TableName]: Rows[Table][] };
+
+export interface PullAnswer {
+  changes: RowsByTable;
+  cursor: string;
+  hasMore: boolean;
+  removed: boolean;
+  membershipId: string | null;
+  epoch: string;
+  serverTime: string;
+}

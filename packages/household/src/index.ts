@@ -1,0 +1,16 @@
+export * from './api/accounts';
+export * from './api/families';
+export * from './api/protocol';
+export * from './api/sync';
+export * from './calendar';
+export * from './currencies';
+export * from './edits';
+export * from './ids';
+export * from './limits';
+export * from './names';
+export type { Rule } from './rows/fields';
+export * from './rows/money';
+export * from './rows/people';
+export * from './rows/shopping';
+export * from './rows/tables';
+export * from './rows/tasks';

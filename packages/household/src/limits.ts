@@ -1,0 +1,20 @@
+/** Every limit that a user can meet, for forms, the server and the docs alike. */
+export const LIMITS = {
+  familyName: 40,
+  displayName: 60,
+  name: 120,
+  taskTitle: 80,
+  note: 2_000,
+  unit: 20,
+  quantity: 99_999,
+  amountMinor: 99_999_999,
+  passwordMin: 8,
+  passwordMax: 256,
+  email: 254,
+  repeatEvery: 365,
+  pastedLines: 500,
+  pushBatch: 500,
+  bodyBytes: 4 * 1024 * 1024,
+  membersPerFamily: 100,
+  rowsPerFamily: 1_000_000,
+} as const;

@@ -1,0 +1,60 @@
+import { z } from 'zod';
+
+import { LIMITS } from '../limits';
+
+/** A broken rule is reported by name, so that the app can word it in the user's language. */
+export type Rule =
+  | 'required'
+  | 'tooLong'
+  | 'tooShort'
+  | 'unreadableText'
+  | 'email'
+  | 'date'
+  | 'month'
+  | 'dayOfMonth'
+  | 'aboveZero'
+  | 'notNegative'
+  | 'wholeNumber'
+  | 'tooLarge'
+  | 'endBeforeStart'
+  | 'currency'
+  | 'inviteCode';
+
+export const rule = (name: Rule) => ({ error: name });
+
+// PostgreSQL refuses NUL, and half a surrogate pair does not survive UTF-8.
+const UNSTORABLE = /[\0\ud800-\udfff]/u;
+const VISIBLE = /[^\s\u0085\u200b-\u200f\u2060]/;
+
+export const text = (max: number) =>
+  z
+    .string()
+    .max(max, rule('tooLong'))
+    .refine((value) => !UNSTORABLE.test(value), rule('unreadableText'));
+
+export const label = (max: number) =>
+  z
+    .string()
+    .trim()
+    .refine((value) => VISIBLE.test(value), rule('required'))
+    .pipe(text(max));
+
+export const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
+
+export const id = z.guid();
+
+/** Always UTC with milliseconds, so instants compare as strings. */
+export const instant = z.iso
+  .datetime({ offset: true })
+  .transform((value) => new Date(value).toISOString())
+  .pipe(z.string().length(24, rule('date')));
+
+export const date = z.iso.date(rule('date'));
+export const month = z.string().regex(/^\d{4}-(0[1-9]|1[0-2])$/, rule('month'));
+export const dayOfMonth = z.int(rule('dayOfMonth')).min(1, rule('dayOfMonth')).max(31, rule('dayOfMonth'));
+export const note = optional(text(LIMITS.note));
+export const quantity = z.number().positive(rule('aboveZero')).max(LIMITS.quantity, rule('tooLarge'));
+
+const minorUnits = z.int(rule('wholeNumber')).max(LIMITS.amountMinor, rule('tooLarge'));
+export const amountMinor = minorUnits.positive(rule('aboveZero'));
+export const limitMinor = minorUnits.nonnegative(rule('notNegative'));

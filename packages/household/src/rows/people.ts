@@ -1,0 +1,43 @@
+export const ROLES = ['admin', 'member'] as const;
+export type Role = (typeof ROLES)[number];
+
+/** Each carries white initials at WCAG AA. */
+export const AVATAR_COLORS = [
+  '#006e94',
+  '#b4502b',
+  '#7455a6',
+  '#3b7549',
+  '#a8436f',
+  '#8a6212',
+  '#27758a',
+] as const;
+
+export interface User {
+  id: string;
+  /** Null for a child, and for someone who has left the family. */
+  email: string | null;
+  displayName: string;
+  avatarColor: string;
+  /** False for a child, who cannot sign in. */
+  hasAccount: boolean;
+  createdAt: string;
+}
+
+export interface Family {
+  id: string;
+  name: string;
+  currency: string;
+  inviteCode: string;
+  inviteCodeExpiresAt: string;
+  createdBy: string;
+  createdAt: string;
+}
+
+export interface Membership {
+  id: string;
+  familyId: string;
+  userId: string;
+  role: Role;
+  joinedAt: string;
+  removedAt: string | null;
+}

@@ -1,0 +1,5 @@
+export * from './requestError';
+export type * from './types/client';
+export type * from './types/platform';
+export type * from './types/replica';
+export type * from './types/rows';

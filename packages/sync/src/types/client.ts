@@ -1,0 +1,80 @@
+import type { AccountAnswer, InvitationPreview, Role, ServerInfo, User } from '@family-organizer/household';
+
+import type { Replica, Setback, Watchable } from './replica';
+
+export type ClientState =
+  | { phase: 'loading' }
+  /** The device's store cannot be opened. It is left untouched. */
+  | { phase: 'unreadable'; reason: 'newerFormat' | 'storageFailed' }
+  /** `expired` is the user whose session the server ended. Their queue waits for them. */
+  | { phase: 'signedOut'; serverUrl: string | null; expired: User | null }
+  | { phase: 'noFamily'; serverUrl: string; user: User }
+  | { phase: 'inFamily'; serverUrl: string; user: User; replica: Replica };
+
+/** Things to tell the user once. */
+export type Notice =
+  | { kind: 'setbacks'; setbacks: readonly Setback[] }
+  /** Removed by someone else; leaving gives no notice. */
+  | { kind: 'removed'; familyName: string; unsentActions: number }
+  | { kind: 'storageFailed' }
+  /** Another member deleted a list that this device had just added to. */
+  | { kind: 'addedToDeletedList'; listId: string };
+
+export interface AppleProof {
+  identityToken: string;
+  nonce: string;
+}
+
+/** Calls that need the server. Each rejects with a `RequestError`, and resolves once the state shows its result. */
+export interface AccountCalls {
+  /** Checks that an address is this product's server. It needs no session. */
+  checkServer(serverUrl: string): Promise<ServerInfo>;
+  signUp(
+    serverUrl: string,
+    body: { email: string; password: string; displayName?: string; code?: string },
+  ): Promise<void>;
+  signIn(serverUrl: string, body: { email: string; password: string }): Promise<void>;
+  signInWithApple(
+    serverUrl: string,
+    body: AppleProof & { displayName?: string; code?: string },
+  ): Promise<void>;
+  /** Clears the device, unsent changes included, with or without a connection. Sync or ask first. */
+  signOut(): Promise<void>;
+  load(): Promise<AccountAnswer>;
+  updateProfile(body: { displayName?: string; avatarColor?: string }): Promise<void>;
+  changePassword(body: { currentPassword?: string; newPassword: string }): Promise<void>;
+  linkApple(proof: AppleProof): Promise<void>;
+  signOutElsewhere(): Promise<void>;
+  delete(body: { password?: string }): Promise<void>;
+}
+
+/** Like `AccountCalls`. A refusal also pulls, so that the screen shows why. */
+export interface FamilyCalls {
+  create(body: { name: string; currency: string }): Promise<void>;
+  preview(code: string): Promise<InvitationPreview>;
+  join(code: string): Promise<void>;
+  rename(name: string): Promise<void>;
+  regenerateCode(): Promise<void>;
+  /** The id makes a retry harmless, so keep it for the life of the form. */
+  addChild(body: { id: string; displayName: string }): Promise<void>;
+  updateMember(userId: string, body: { role?: Role; displayName?: string }): Promise<void>;
+  removeMember(userId: string): Promise<void>;
+  /** Drops unsent changes. Sync or ask first. */
+  leave(): Promise<void>;
+  /** After `unknownMembership`: drops this device's copy and goes on as the server says. */
+  startAgain(): Promise<void>;
+}
+
+export interface Client {
+  state: Watchable<ClientState>;
+  account: AccountCalls;
+  family: FamilyCalls;
+  /** Opens what the device holds. It waits for no network. */
+  start(): Promise<void>;
+  stop(): void;
+  /** Polling runs only in the foreground, and coming back to it syncs at once. */
+  setForeground(foreground: boolean): void;
+  /** The device says that its network came or went. It is only a hint: a sync finds out. */
+  networkChanged(): void;
+  onNotice(listener: (notice: Notice) => void): () => void;
+}

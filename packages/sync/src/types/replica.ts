@@ -1,0 +1,81 @@
+import type { Actor, Edit, PushedRow } from '@family-organizer/household';
+import type { StoreApi } from 'zustand/vanilla';
+
+import type { ShownRows } from './rows';
+
+export type Watchable<State> = Pick<StoreApi<State>, 'getState' | 'getInitialState' | 'subscribe'>;
+
+export interface PendingChange extends Edit {
+  id: string;
+  updatedAt: string;
+  /** The row did not exist on this device before. */
+  creates: boolean;
+}
+
+/** One thing that the user did: one storage write, and one on the badge, however many rows it changes. */
+export interface PendingAction {
+  id: string;
+  createdAt: string;
+  changes: readonly PendingChange[];
+}
+
+/** A change that did not take effect. It is kept, neither sent nor shown, until the user decides. */
+export type Setback =
+  | { kind: 'lost'; change: PendingChange; winner: PushedRow }
+  | { kind: 'rejected'; change: PendingChange; lastError: string };
+
+export type Connection =
+  /** No answer yet since the app started. */
+  | 'connecting'
+  | 'online'
+  /** No answer, or one that is not the API's. */
+  | 'offline'
+  /** The server answered 5xx or 429. */
+  | 'serverError'
+  /** The server needs a newer app. The queue is kept. */
+  | 'appOutdated'
+  /** The server does not know this membership. This device may hold the only copy, so it stays readable. */
+  | 'unknownMembership'
+  /** A restored server lists someone who had been removed; nothing is sent until an admin's device syncs. */
+  | 'awaitingAdmin';
+
+/** It changes only when one of its fields does, so an idle poll renders nothing. */
+export interface SyncStatus {
+  connection: Connection;
+  pending: readonly PendingAction[];
+  setbacks: readonly Setback[];
+  /** The device's storage refused a write. The changes are held in memory and the write is retried. */
+  storageFailed: boolean;
+  /** False until the first pull has finished, while an empty table may only be one that has not arrived. */
+  complete: boolean;
+}
+
+export interface Committed {
+  /** Puts back the fields that the action changed, as a new action. */
+  undo(): void;
+  /** Resolves once the action is in the device's storage or the failure is in the status. */
+  saved: Promise<void>;
+}
+
+/** One member's copy of one family. */
+export interface Replica {
+  userId: string;
+  familyId: string;
+  membershipId: string;
+  rows: ShownRows;
+  status: Watchable<SyncStatus>;
+  /** The member, and the time as the server tells it. */
+  actor(): Actor;
+  /**
+   * Shows the edits at once, queues them as one action and starts a push. Fields that belong together are
+   * filled in from the shown row. It throws, and changes nothing, if an edit would make an invalid row.
+   */
+  commit(edits: readonly Edit[]): Committed;
+  /** Cuts any wait short. Resolves, never rejects, when a round that began after the call has ended. */
+  syncNow(): Promise<void>;
+  lastSyncedAt(): string | null;
+  /** "Apply mine" and "Retry": queues the changes again with a new stamp. */
+  reapply(changeIds: readonly string[]): void;
+  /** "Dismiss" and "Discard". */
+  dismiss(changeIds: readonly string[]): void;
+}
