@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 
+import { monthOf } from '../calendar';
 import { billFields, billPaymentFields, budgetCategoryFields, expenseFields } from './money';
 import type { Family, Membership, User } from './people';
 import { listItemFields, productFields, shoppingListFields } from './shopping';
@@ -28,12 +29,21 @@ export interface Reference {
   onDelete: 'keep' | 'clear' | 'delete';
 }
 
+/** A pair of fields that record who did something and when. They default to the change's author and stamp. */
+export interface Deed {
+  by: string;
+  at: string;
+  /** The state that the deed brings about. In any other state, both fields are empty. */
+  when?: { field: string; is: unknown };
+}
+
 export interface TableDescription {
   /** The fields that a member may set. */
   fields: z.ZodObject;
   references?: readonly Reference[];
-  /** Fields that name who did something: a present or past member. */
-  actors?: readonly string[];
+  deed?: Deed;
+  /** Fields that follow from the ones in a payload, where it leaves them out. */
+  implied?(payload: Record<string, unknown>): Record<string, unknown>;
   /** A field that names a present member, and is cleared when they leave. */
   assignee?: string;
   /** Fields that are always sent, and undone, as one. */
@@ -50,7 +60,7 @@ export const TABLES = {
   listItems: {
     fields: listItemFields,
     references: [{ field: 'listId', table: 'shoppingLists', onDelete: 'keep' }],
-    actors: ['boughtBy'],
+    deed: { by: 'boughtBy', at: 'boughtAt', when: { field: 'bought', is: true } },
     together: [
       ['bought', 'boughtBy', 'boughtAt'],
       ['quantity', 'unit'],
@@ -60,26 +70,30 @@ export const TABLES = {
   products: { fields: productFields },
   tasks: {
     fields: taskFields,
-    actors: ['completedBy'],
+    deed: { by: 'completedBy', at: 'completedAt', when: { field: 'status', is: 'done' } },
     assignee: 'assigneeId',
     together: [['status', 'completedAt', 'completedBy']],
   },
   budgetCategories: { fields: budgetCategoryFields, finalDelete: true },
   bills: {
     fields: billFields,
+    implied: ({ kind, dueDate }) =>
+      kind !== 'monthly' && typeof dueDate === 'string' ? { startMonth: monthOf(dueDate) } : {},
     references: [{ field: 'categoryId', table: 'budgetCategories', onDelete: 'clear' }],
     together: [['kind', 'dueDate', 'dueDay', 'startMonth', 'endMonth']],
   },
   billPayments: {
     fields: billPaymentFields,
     references: [{ field: 'billId', table: 'bills', onDelete: 'keep' }],
-    actors: ['paidBy'],
+    deed: { by: 'paidBy', at: 'paidAt' },
   },
   expenses: {
     fields: expenseFields,
     references: [{ field: 'categoryId', table: 'budgetCategories', onDelete: 'delete' }],
   },
 } as const satisfies Record<PushedTable, TableDescription>;
+
+export const describeTable = (table: PushedTable): TableDescription => TABLES[table];
 
 /** What every pushed row has beside its own fields. */
 export interface RowMeta {
