@@ -8,6 +8,8 @@ export interface Edit {
   payload: Record<string, unknown>;
   /** Leaves a live row as it is. */
   ifAbsent?: boolean;
+  /** Leaves a known row, live or deleted, as it is unless these fields have these values. */
+  onlyIf?: Record<string, string | number | boolean | null>;
   /** Bookkeeping that the user did not ask for, so they are not told if it loses to a later edit. */
   quiet?: boolean;
 }

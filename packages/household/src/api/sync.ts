@@ -9,6 +9,8 @@ export interface Change {
   payload?: Record<string, unknown> | null;
   updatedAt: string;
   ifAbsent?: boolean;
+  /** Leaves a known row, live or deleted, as it is unless these fields have these values. */
+  onlyIf?: Record<string, string | number | boolean | null>;
 }
 
 export type ChangeResult =

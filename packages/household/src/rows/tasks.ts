@@ -26,6 +26,8 @@ export const taskFields = z.object({
   completedAt: optional(instant),
   completedBy: optional(id),
   repeat: optional(repeatRule),
-  /** The members who take turns, in order. People who have left stay listed and are skipped. */
+  /** The members who take turns, from the one whose turn this is. People who have left are skipped. */
   rotation: optional(z.array(id).max(LIMITS.membersPerFamily)),
+  /** Made by completing the turn before it, and neither edited nor deleted by anyone since. */
+  untouched: z.boolean().default(false),
 });
