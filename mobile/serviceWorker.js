@@ -1,0 +1,33 @@
+import { cacheNames, clientsClaim } from 'workbox-core';
+import { createHandlerBoundToURL, precacheAndRoute } from 'workbox-precaching';
+import { NavigationRoute, registerRoute } from 'workbox-routing';
+
+const LAST_RELEASE = 'last-release';
+const isScript = ({ url }) => new URL(url).pathname.startsWith('/_expo/');
+
+/** A tab that is still open on the release before this one may yet ask for one of its lazy parts. */
+async function keepScriptsOfLastRelease() {
+  await caches.delete(LAST_RELEASE);
+  const [current, kept] = await Promise.all([caches.open(cacheNames.precache), caches.open(LAST_RELEASE)]);
+  for (const request of (await current.keys()).filter(isScript)) {
+    await kept.put(request, await current.match(request));
+  }
+}
+
+self.addEventListener('install', (event) => {
+  if (self.registration.active) event.waitUntil(keepScriptsOfLastRelease());
+  self.skipWaiting();
+});
+clientsClaim();
+
+precacheAndRoute(self.PRECACHED_FILES);
+registerRoute(
+  ({ request }) => isScript(request),
+  async ({ request }) => (await caches.match(request, { cacheName: LAST_RELEASE })) ?? fetch(request),
+);
+// Every place in the app is the same page. Files and the server's own pages are not.
+registerRoute(
+  new NavigationRoute(createHandlerBoundToURL('/index.html'), {
+    denylist: [/^\/(health|server)$/, /^[^?]*\.\w+$/],
+  }),
+);

@@ -1,0 +1,81 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+
+import { inRepo } from './paths.js';
+
+/** @typedef {import('node:child_process').SpawnOptions} SpawnOptions */
+
+/** A failure whose message says it all, so that no stack trace is shown. */
+export class StepFailed extends Error {}
+
+/**
+ * Runs a script's body, and ends a failed step with its one sentence.
+ * @param {() => Promise<unknown>} body
+ */
+export async function main(body) {
+  try {
+    await body();
+  } catch (error) {
+    if (!(error instanceof StepFailed)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}
+
+/** @type {Set<import('node:child_process').ChildProcess>} */
+const children = new Set();
+process.on('exit', () => children.forEach((child) => child.kill()));
+
+/**
+ * Runs a program to its end. A signal to this process reaches it too. What it prints goes to stderr unless
+ * `stdio` says otherwise, which leaves stdout to the command that was asked for.
+ * @param {string} program
+ * @param {string[]} args
+ * @param {SpawnOptions} [options]
+ */
+export async function run(program, args, options) {
+  const child = spawn(program, args, { cwd: inRepo(), stdio: ['ignore', 2, 2], ...options });
+  /** @param {NodeJS.Signals} signal */
+  const forward = (signal) => child.kill(signal);
+  children.add(child);
+  process.on('SIGINT', forward).on('SIGTERM', forward);
+  try {
+    const [code, signal] = await once(child, 'close');
+    const command = [program, ...args].join(' ');
+    if (code !== 0) throw new StepFailed(`This ended with ${signal ?? `code ${code}`}: ${command}`);
+  } finally {
+    children.delete(child);
+    process.off('SIGINT', forward).off('SIGTERM', forward);
+  }
+}
+
+/**
+ * Runs the command of an installed package, with no shell in between.
+ * @param {string} name The package.
+ * @param {string[]} args
+ * @param {SpawnOptions} [options]
+ */
+export function runTool(name, args, options) {
+  const { bin } = createRequire(import.meta.url)(inRepo('node_modules', name, 'package.json'));
+  const file = typeof bin === 'string' ? bin : (bin[name] ?? Object.values(bin)[0]);
+  return run(process.execPath, [inRepo('node_modules', name, file), ...args], options);
+}
+
+/**
+ * Expo with no account, no telemetry and no `.env` file. The server's address is set only by `env`.
+ * @param {string[]} args
+ * @param {SpawnOptions} [options]
+ */
+export function runExpo(args, options) {
+  const env = {
+    ...process.env,
+    NODE_ENV: undefined,
+    EXPO_PUBLIC_SERVER_URL: undefined,
+    EXPO_OFFLINE: '1',
+    EXPO_NO_TELEMETRY: '1',
+    EXPO_NO_DOTENV: '1',
+    ...options?.env,
+  };
+  return runTool('expo', args, { cwd: inRepo('mobile'), ...options, env });
+}

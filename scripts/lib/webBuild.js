@@ -1,0 +1,77 @@
+import { readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import zlib from 'node:zlib';
+
+import { runExpo } from './commands.js';
+import { inRepo } from './paths.js';
+import { withProgress } from './progress.js';
+import { makeIfStale } from './staleness.js';
+
+const INPUTS = [
+  'package-lock.json',
+  'packages/household/src',
+  'packages/sync/src',
+  'scripts/lib/webBuild.js',
+  ...['index.ts', 'src', 'public', 'serviceWorker.js'].map((name) => `mobile/${name}`),
+  ...['app.config.js', 'babel.config.js', 'metro.config.js'].map((name) => `mobile/${name}`),
+];
+
+/** @param {string} folder */
+async function writeServiceWorker(folder) {
+  const [{ getManifest }, { build }] = await Promise.all([import('workbox-build'), import('esbuild')]);
+  const { manifestEntries, warnings } = await getManifest({
+    globDirectory: folder,
+    // Fonts for other alphabets and the home-screen icons are fetched by those who need them.
+    globPatterns: ['index.html', 'icon.svg', '_expo/**', 'assets/**'],
+    globIgnores: ['**/nunito-{cyrillic,vietnamese,latin-ext}-*'],
+    // Their names carry a hash, so the copy that the page has just fetched will do.
+    dontCacheBustURLsMatching: /^(_expo|assets)\//,
+    maximumFileSizeToCacheInBytes: Number.MAX_SAFE_INTEGER,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+  await build({
+    entryPoints: [inRepo('mobile/serviceWorker.js')],
+    outfile: join(folder, 'sw.js'),
+    bundle: true,
+    minify: true,
+    define: { 'self.PRECACHED_FILES': JSON.stringify(manifestEntries) },
+  });
+}
+
+/**
+ * @param {string} folder
+ * @param {boolean} quick
+ */
+async function compress(folder, quick) {
+  const names = await readdir(folder, { recursive: true });
+  const files = names.filter((name) => /\.(js|css|html|json|svg|ttf)$/.test(name));
+  const brotli = { params: { [zlib.constants.BROTLI_PARAM_QUALITY]: quick ? 2 : 11 } };
+  await Promise.all(
+    files.map(async (name) => {
+      const file = join(folder, name);
+      const content = await readFile(file);
+      await writeFile(`${file}.br`, await promisify(zlib.brotliCompress)(content, brotli));
+      await writeFile(`${file}.gz`, await promisify(zlib.gzip)(content, { level: quick ? 1 : 9 }));
+    }),
+  );
+}
+
+/** Brings `mobile/dist` up to date. `QUICK_BUILD=1` trades size for a faster build. */
+export function buildWeb() {
+  const quick = Boolean(process.env.QUICK_BUILD);
+  const step = { stamp: '.cache/web', inputs: INPUTS, output: 'mobile/dist/sw.js', variant: String(quick) };
+  return makeIfStale(step, () =>
+    withProgress('Building the web app', async () => {
+      // Built aside, so that a failed build leaves the last good one in place.
+      const folder = inRepo('mobile/.expo/web-build');
+      const workers = quick ? ['--max-workers', '2'] : [];
+      await runExpo(['export', '--platform', 'web', '--output-dir', folder, ...workers]);
+      await rm(join(folder, 'metadata.json'));
+      await writeServiceWorker(folder);
+      await compress(folder, quick);
+      await rm(inRepo('mobile/dist'), { recursive: true, force: true });
+      await rename(folder, inRepo('mobile/dist'));
+    }),
+  );
+}
