@@ -44,7 +44,12 @@ export const listItemFields = z.object({
 /** What the family knows about a name. It outlives the items and feeds suggestions and aisles. */
 export const productFields = z.object({
   name: label(LIMITS.name),
+  /** The usual amount: a unit such as grams means nothing without it. */
+  quantity: quantity.default(1),
   unit,
   aisle: optional(aisle),
   timesBought: z.int().min(0).max(1_000_000).default(0),
+  /** Lets a list warn of a purchase whose item has been cleared. */
+  lastBoughtAt: optional(instant),
+  lastBoughtBy: optional(id),
 });
