@@ -1,0 +1,14 @@
+export { checkDraft, createTask, draftOf, saveDraft, toggleTurn, type TaskDraft } from './draft';
+export {
+  deleteTask,
+  editTask,
+  resumeSeries,
+  setStatus,
+  skipTurn,
+  statusAfter,
+  stopSeries,
+  turnAfterSkip,
+  type TaskContext,
+} from './edits';
+export { compareTasks, countDue, countFinishedThisWeek, sectionOf, type TaskSection } from './order';
+export { thisWeekend, WEEKDAYS } from './recurrence';
