@@ -1,0 +1,3 @@
+export * from './formatAmount';
+export * from './notation';
+export * from './readAmount';
