@@ -45,7 +45,7 @@ function isolateNumber(text: string, notation: Notation): { number: string } | A
   if (foreign) return /\p{Sc}|^[A-Z]{3}$/u.test(foreign) ? 'otherCurrency' : 'notAnAmount';
 
   // The point in "Rs.500" ends an abbreviation. In "kr.50" it could also start the decimals.
-  if (!/[\p{L}/]$/u.test(before) || !number.startsWith('.')) return { number };
+  if (!/[^ \p{Sc}]$/u.test(before) || !number.startsWith('.')) return { number };
   const couldBeDecimals = /^\.\d+$/.test(number) && number.length - 1 <= notation.decimals;
   return couldBeDecimals ? 'ambiguous' : { number: number.slice(1) };
 }

@@ -1,0 +1,61 @@
+import type { Bill, BillPayment, BudgetCategory, Expense, RowMeta } from '../rows/tables';
+import type { PaymentsOf } from './occurrences';
+
+const AT = '2027-01-01T09:00:00.000Z';
+let made = 0;
+
+const meta = (): RowMeta => ({
+  id: `00000000-0000-4000-8000-${String((made += 1)).padStart(12, '0')}`,
+  familyId: 'family',
+  createdBy: null,
+  createdAt: AT,
+  updatedAt: AT,
+  updatedBy: null,
+  deletedAt: null,
+});
+
+export const monthlyBill = (fields: Partial<Bill> = {}): Bill => ({
+  ...meta(),
+  name: 'Rent',
+  amountMinor: 10_000,
+  kind: 'monthly',
+  dueDate: null,
+  dueDay: 15,
+  startMonth: '2027-01',
+  endMonth: null,
+  categoryId: null,
+  note: null,
+  ...fields,
+});
+
+export const oneOffBill = (dueDate: string, fields: Partial<Bill> = {}) =>
+  monthlyBill({ kind: 'one_off', dueDate, dueDay: null, startMonth: dueDate.slice(0, 7), ...fields });
+
+export const paymentFor = (bill: Bill, month: string, fields: Partial<BillPayment> = {}): BillPayment => ({
+  ...meta(),
+  billId: bill.id,
+  month,
+  paidAt: AT,
+  paidBy: null,
+  amountMinor: bill.amountMinor,
+  ...fields,
+});
+
+export const category = (name: string, monthlyLimitMinor: number): BudgetCategory => ({
+  ...meta(),
+  name,
+  monthlyLimitMinor,
+});
+
+export const expenseIn = ({ id }: BudgetCategory, amountMinor: number): Expense => ({
+  ...meta(),
+  categoryId: id,
+  amountMinor,
+  date: '2027-01-10',
+  note: null,
+});
+
+export const lookUp =
+  (...payments: BillPayment[]): PaymentsOf =>
+  (billId, month) =>
+    payments.filter((payment) => payment.billId === billId && (!month || payment.month === month));
