@@ -1,0 +1,16 @@
+import { defineConfig } from '@playwright/test';
+
+import { LAUNCH_OPTIONS } from './e2e/support/phone';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  fullyParallel: true,
+  workers: 2,
+  forbidOnly: Boolean(process.env.CI),
+  // Generous, so that only a fault fails a test and never a busy machine.
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: { launchOptions: LAUNCH_OPTIONS, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,29 @@
+import { inRepo } from './paths.js';
+import { makeIfStale } from './staleness.js';
+
+/** The `family-organizer` command. */
+export const SERVER_FILE = inRepo('backend/dist/cli.js');
+
+const INPUTS = ['package-lock.json', 'backend/src', 'packages/household/src', 'scripts/lib/serverBuild.js'];
+
+// Bundled CommonJS libraries still expect a `require` for Node's own modules.
+const PROVIDE_REQUIRE = `import { createRequire as requireFrom } from 'node:module';
+const require = requireFrom(import.meta.url);`;
+
+/** Bundles the server into one file. Only the root package's `dependencies`, which are native, stay outside. */
+export function buildServer() {
+  return makeIfStale({ stamp: '.cache/server', inputs: INPUTS, output: SERVER_FILE }, async () => {
+    const { build } = await import('esbuild');
+    await build({
+      absWorkingDir: inRepo(),
+      entryPoints: ['backend/src/cli.ts'],
+      outfile: SERVER_FILE,
+      bundle: true,
+      platform: 'node',
+      format: 'esm',
+      target: 'node20',
+      external: ['better-sqlite3', '@node-rs/argon2'],
+      banner: { js: PROVIDE_REQUIRE },
+    });
+  });
+}
