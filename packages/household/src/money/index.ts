@@ -1,5 +1,7 @@
+export * from './billDraft';
 export * from './billEdits';
 export * from './budgets';
+export * from './drafts';
 export * from './formatAmount';
 export * from './notation';
 export * from './occurrences';
