@@ -44,4 +44,6 @@ export interface ServerInfo {
   appleSignIn: boolean;
   /** Sign-up needs a valid invitation code. */
   invitationRequired: boolean;
+  /** The address at which other devices reach the server, where it knows a better one than the caller used. */
+  publicUrl?: string | null;
 }

@@ -1,0 +1,2 @@
+export * from './files';
+export type { RowSource } from './snapshot';

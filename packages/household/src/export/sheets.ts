@@ -1,0 +1,125 @@
+import { decimalAmount } from '../money/formatAmount';
+import type { Snapshot, Tables } from './snapshot';
+
+type Cell = string | number | boolean | null | undefined;
+
+/** A header row, then one row of cells for each record. */
+export type Sheet = Cell[][];
+
+function sheet<Row>(rows: readonly Row[], columns: Record<string, (row: Row) => Cell>): Sheet {
+  const cells = Object.values(columns);
+  return [Object.keys(columns), ...rows.map((row) => cells.map((cell) => cell(row)))];
+}
+
+function finder<Row extends { id: string }>(rows: readonly Row[]) {
+  const byId = new Map(rows.map((row) => [row.id, row]));
+  return (id: string | null) => byId.get(id ?? '');
+}
+
+/** Two members can pay one bill while offline. It counts once, so a column of payments sums to what was spent. */
+function firstPayments({ bills, billPayments }: Tables) {
+  const bill = finder(bills);
+  const seen = new Set<string>();
+  return [...billPayments]
+    .sort((a, b) => (a.paidAt + a.id < b.paidAt + b.id ? -1 : 1))
+    .flatMap((payment) => {
+      const paid = bill(payment.billId);
+      const monthly = paid?.kind === 'monthly';
+      const occurrence = payment.billId + (monthly ? payment.month : '');
+      if (!paid || seen.has(occurrence)) return [];
+      seen.add(occurrence);
+      return {
+        ...payment,
+        bill: paid,
+        month: monthly ? payment.month : paid.startMonth,
+        amountMinor: (monthly ? payment.amountMinor : null) ?? paid.amountMinor,
+      };
+    });
+}
+
+/** The family's data for people: names instead of ids, and amounts in major units. Keyed by file name. */
+export function toSheets({ family, tables }: Snapshot): Record<string, Sheet> {
+  const user = finder(tables.users);
+  const list = finder(tables.shoppingLists);
+  const category = finder(tables.budgetCategories);
+  const person = (id: string | null) => user(id)?.displayName;
+  const money = (minor: number) => decimalAmount(minor, family.currency);
+  const currency = () => family.currency;
+
+  return {
+    members: sheet(tables.memberships, {
+      name: (row) => person(row.userId),
+      email: (row) => user(row.userId)?.email,
+      role: (row) => row.role,
+      joined_at: (row) => row.joinedAt,
+      left_at: (row) => row.removedAt,
+    }),
+    lists: sheet(tables.shoppingLists, {
+      name: (row) => row.name,
+      created_by: (row) => person(row.createdBy),
+      created_at: (row) => row.createdAt,
+    }),
+    items: sheet(tables.listItems, {
+      list: (row) => list(row.listId)?.name,
+      name: (row) => row.name,
+      quantity: (row) => row.quantity,
+      unit: (row) => row.unit,
+      note: (row) => row.note,
+      bought: (row) => row.bought,
+      bought_by: (row) => person(row.boughtBy),
+      bought_at: (row) => row.boughtAt,
+      added_by: (row) => person(row.createdBy),
+    }),
+    products: sheet(tables.products, {
+      name: (row) => row.name,
+      aisle: (row) => row.aisle,
+      times_bought: (row) => row.timesBought,
+      last_bought_at: (row) => row.lastBoughtAt,
+    }),
+    tasks: sheet(tables.tasks, {
+      title: (row) => row.title,
+      description: (row) => row.description,
+      assignee: (row) => person(row.assigneeId),
+      status: (row) => row.status,
+      due_date: (row) => row.dueDate,
+      repeats_every: ({ repeat }) => repeat && `${repeat.every} ${repeat.unit}`,
+      rotation: (row) => row.rotation?.map(person).join(', '),
+      completed_by: (row) => person(row.completedBy),
+      completed_at: (row) => row.completedAt,
+    }),
+    bills: sheet(tables.bills, {
+      name: (row) => row.name,
+      amount: (row) => money(row.amountMinor),
+      currency,
+      kind: (row) => row.kind,
+      due_date: (row) => row.dueDate,
+      due_day: (row) => row.dueDay,
+      start_month: (row) => row.startMonth,
+      end_month: (row) => row.endMonth,
+      category: (row) => category(row.categoryId)?.name,
+      note: (row) => row.note,
+    }),
+    payments: sheet(firstPayments(tables), {
+      bill: (row) => row.bill.name,
+      month: (row) => row.month,
+      amount: (row) => money(row.amountMinor),
+      currency,
+      category: (row) => category(row.bill.categoryId)?.name,
+      paid_by: (row) => person(row.paidBy),
+      paid_at: (row) => row.paidAt,
+    }),
+    budgets: sheet(tables.budgetCategories, {
+      category: (row) => row.name,
+      monthly_limit: (row) => money(row.monthlyLimitMinor),
+      currency,
+    }),
+    expenses: sheet(tables.expenses, {
+      date: (row) => row.date,
+      category: (row) => category(row.categoryId)?.name,
+      amount: (row) => money(row.amountMinor),
+      currency,
+      note: (row) => row.note,
+      added_by: (row) => person(row.createdBy),
+    }),
+  };
+}

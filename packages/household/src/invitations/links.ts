@@ -1,0 +1,42 @@
+import { INVITE_ALPHABET, INVITE_LENGTH, typedCode } from '../api/families';
+import { parseUrl, readServerAddress } from './serverAddress';
+
+export interface Invitation {
+  serverUrl: string;
+  code: string;
+}
+
+const APP_LINK = 'familyorganizer://join';
+const CODE = new RegExp(`^[${INVITE_ALPHABET}]{${INVITE_LENGTH}}$`);
+const LINK_IN_TEXT = /(?:https?|familyorganizer):\/\/[^\s<>"]+/gi;
+
+/** Opens the web app, and needs nothing installed. */
+export const webLink = ({ serverUrl, code }: Invitation) => `${serverUrl}/join/${code}`;
+
+/** Opens the installed app. */
+export const appLink = ({ serverUrl, code }: Invitation) =>
+  `${APP_LINK}?server=${encodeURIComponent(serverUrl)}&code=${code}`;
+
+function readLink(link: string): Invitation | null {
+  const url = parseUrl(link.replace(/[.,;!?)»”]+$/, ''));
+  if (!url) return null;
+  const forApp = url.href.startsWith(APP_LINK);
+  const typed = forApp ? url.searchParams.get('code') : /^\/join\/([^/]+)\/?$/i.exec(url.pathname)?.[1];
+  const code = typedCode.safeParse(typed).data;
+  if (!code || !CODE.test(code)) return null;
+  if (!forApp) return { serverUrl: url.origin, code };
+  const address = readServerAddress(url.searchParams.get('server') ?? '');
+  return 'serverUrl' in address ? { serverUrl: address.serverUrl, code } : null;
+}
+
+/** The invitation in a link of either kind, or in a whole message that holds one. */
+export function readInvitation(text: string): Invitation | null {
+  for (const link of text.match(LINK_IN_TEXT) ?? []) {
+    const invitation = readLink(link);
+    if (invitation) return invitation;
+  }
+  return null;
+}
+
+export const hasExpired = (family: { inviteCodeExpiresAt: string }, now: string) =>
+  family.inviteCodeExpiresAt <= now;
