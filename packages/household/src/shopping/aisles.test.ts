@@ -1,0 +1,46 @@
+import { expect, it } from 'vitest';
+
+import { aisleOrderOf, guessAisle } from './aisles';
+import { GOODS } from './goods';
+
+it.each([
+  ['Bananas', 'produce'],
+  ['Strawberries', 'produce'],
+  ['Cherry tomatoes', 'produce'],
+  ['Apple juice', 'drinks'],
+  ['Chocolate milk', 'dairy'],
+  ['Milk chocolate', 'snacks'],
+  ['Peanut butter', 'pantry'],
+  ['Chicken breasts', 'meat'],
+  ['Chicken stock', 'pantry'],
+  ['Tuna in water', 'pantry'],
+  ['Frozen peas', 'frozen'],
+  ['Vanilla ice cream', 'frozen'],
+  ['Dish soap', 'household'],
+  ['Cat food', 'pets'],
+  ['Cookies', 'snacks'],
+  ['PLATANOS', 'produce'],
+  ['Limones', 'produce'],
+  ['Nueces', 'snacks'],
+  ['Zumo de manzana', 'drinks'],
+  ['Pasta de dientes', 'care'],
+  ['Leche de avena', 'dairy'],
+  ['Comida para gatos', 'pets'],
+  ['Picture hooks', 'other'],
+  ['牛乳', 'other'],
+])('guesses that "%s" is in %s', (name, aisle) => {
+  expect(guessAisle(name)).toBe(aisle);
+});
+
+it('finds every built-in good in its own aisle, so no entry hides another', () => {
+  const misplaced = Object.values(GOODS)
+    .flatMap((language) => Object.entries(language))
+    .flatMap(([aisle, goods]) => goods.split(/,\s+/).filter((good) => guessAisle(good) !== aisle));
+  expect(misplaced).toEqual([]);
+});
+
+it('completes an order that leaves aisles out or repeats them', () => {
+  const order = aisleOrderOf({ aisleOrder: ['frozen', 'frozen', 'dairy'] });
+  expect(order.slice(0, 3)).toEqual(['frozen', 'dairy', 'produce']);
+  expect(order).toHaveLength(13);
+});

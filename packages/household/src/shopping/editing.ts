@@ -1,0 +1,66 @@
+import { sameValue, updateRow, type Edit } from '../edits';
+import type { Aisle } from '../rows/shopping';
+import { mergeInto, setAmount, type Plan } from './adding';
+import { aisleOf } from './aisles';
+import { sameUnit, type Amount } from './amounts';
+import { itemKey } from './itemKey';
+import { currentItems, lineOf, waitingLine, type Line } from './lines';
+import { correctAisle, recordUse, type Shopper } from './products';
+import { deleteItems } from './ticking';
+
+/** What the member changed in the editor. The rest is left as other members may have set it meanwhile. */
+export interface LineChanges {
+  name?: string;
+  note?: string | null;
+  /** One for each of the line's amounts, or null for one that was removed. */
+  amounts?: readonly (Amount | null)[];
+  listId?: string;
+  aisle?: Aisle;
+}
+
+function amountEdits(line: Line, amounts: readonly (Amount | null)[]): Edit[] {
+  const kept = amounts.find((amount) => amount !== null);
+  return line.amounts.flatMap((before, index) => {
+    // The item of a removed amount takes on a kept one, so its note stays on the line.
+    const after = amounts[index] ?? kept;
+    return after && !sameValue(after, before) ? setAmount(line, before, after) : [];
+  });
+}
+
+function historyEdits(shopper: Shopper, line: Line, changes: LineChanges): Edit[] {
+  const name = changes.name ?? line.name;
+  if (changes.aisle && changes.aisle !== aisleOf(shopper.rows, itemKey(name))) {
+    return correctAisle(shopper, name, changes.aisle);
+  }
+  const newUnit = changes.amounts?.find((amount) => amount && !line.amounts.some((old) => sameUnit(old, amount)));
+  return changes.name !== undefined || newUnit ? recordUse(shopper, name, newUnit ?? null) : [];
+}
+
+/** Saves an editor. A new name or list that meets a waiting twin becomes an offer to merge with it. */
+export function planEdit(shopper: Shopper, opened: Line, changes: LineChanges): Plan {
+  const { name, listId, note } = changes;
+  const line = lineOf(currentItems(shopper.rows, opened)) ?? opened;
+  const history = historyEdits(shopper, line, changes);
+
+  const key = itemKey(name ?? line.name);
+  const toList = listId ?? line.first.listId;
+  const arrives = !line.first.bought && (key !== line.key || toList !== line.first.listId);
+  const waiting = arrives ? waitingLine(shopper.rows, toList, key) : undefined;
+  if (waiting) {
+    const amounts = changes.amounts?.filter((amount) => amount !== null) ?? line.amounts;
+    const merge = mergeInto(shopper, waiting, amounts, note === undefined ? line.note : note);
+    return { ...merge, edits: [...merge.edits, ...deleteItems(line.items), ...history] };
+  }
+
+  const fields = line.items.flatMap(({ id }, index) => {
+    const changed = {
+      ...(name !== undefined && { name }),
+      ...(listId !== undefined && { listId }),
+      ...(note !== undefined && { note: index === 0 ? note : null }),
+    };
+    return Object.keys(changed).length > 0 ? [updateRow('listItems', id, changed)] : [];
+  });
+  const live = new Set(line.items.map(({ id }) => id));
+  const amounts = amountEdits(opened, changes.amounts ?? []).filter(({ rowId }) => live.has(rowId));
+  return { kind: 'ready', edits: [...fields, ...amounts, ...history] };
+}

@@ -1,0 +1,15 @@
+export { planAdd, type Plan, type Question } from './adding';
+export { aisleOf, aisleOrderOf, sectionsOf, type Section } from './aisles';
+export { isOne, ONE, stepAmount, type Amount } from './amounts';
+export { planEdit, type LineChanges } from './editing';
+export { otherListsWaiting, recentPurchase } from './hints';
+export { LISTS, type ShoppingRows } from './indexes';
+export { itemKey } from './itemKey';
+export { boughtLines, currentItems, linesToBuy, type Line } from './lines';
+export { filledLines, readLine, readListText, writeListText, type TextLine } from './listText';
+export { readQuantity, writeQuantity, type QuantityProblem } from './numbers';
+export { pasteEdits, previewPaste, type PastedLine } from './pasting';
+export { forgetProduct, knownNames, type Shopper } from './products';
+export { checkWanted, tidyName, type EntryProblem, type Unreadable, type Wanted } from './readEntry';
+export { matchingSuggestions, recalledAmount, usualSuggestions, type Suggestion } from './suggestions';
+export { clearBought, deleteItems, markBought, planUntick } from './ticking';

@@ -1,0 +1,43 @@
+import type { ListItem, Product, Rows, TableName } from '../rows/tables';
+import { keyOf } from './itemKey';
+
+interface Index<Table extends TableName> {
+  table: Table;
+  keys?(row: Rows[Table]): string | null;
+  compare?(a: Rows[Table], b: Rows[Table]): number;
+}
+
+/** The part of the device's store that the shopping rules read. It keeps each index below up to date. */
+export interface ShoppingRows {
+  get<Table extends TableName>(table: Table, id: string): Rows[Table] | undefined;
+  select<Table extends TableName>(index: Index<Table>, key?: string): readonly Rows[Table][];
+}
+
+function latestPurchaseFirst(a: ListItem, b: ListItem): number {
+  if (a.boughtAt === b.boughtAt) return 0;
+  return (a.boughtAt ?? '') < (b.boughtAt ?? '') ? 1 : -1;
+}
+
+export const LISTS: Index<'shoppingLists'> = { table: 'shoppingLists' };
+
+export const TO_BUY_BY_LIST: Index<'listItems'> = {
+  table: 'listItems',
+  keys: (item) => (item.bought ? null : item.listId),
+};
+
+export const BOUGHT_BY_LIST: Index<'listItems'> = {
+  table: 'listItems',
+  keys: (item) => (item.bought ? item.listId : null),
+  compare: latestPurchaseFirst,
+};
+
+export const ALL_BOUGHT: Index<'listItems'> = { table: 'listItems', keys: (item) => (item.bought ? '' : null) };
+
+export const ITEMS_BY_KEY: Index<'listItems'> = { table: 'listItems', keys: keyOf };
+
+export const PRODUCTS_BY_KEY: Index<'products'> = { table: 'products', keys: keyOf };
+
+export const PRODUCTS_BY_USE: Index<'products'> = {
+  table: 'products',
+  compare: (a: Product, b: Product) => b.timesBought - a.timesBought,
+};

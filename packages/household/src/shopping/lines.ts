@@ -1,0 +1,81 @@
+import type { ListItem } from '../rows/tables';
+import { sameUnit, type Amount } from './amounts';
+import { BOUGHT_BY_LIST, ITEMS_BY_KEY, TO_BUY_BY_LIST, type ShoppingRows } from './indexes';
+import { keyOf, perRow } from './itemKey';
+
+/** What a list shows as one row: an item, or the twins that two members added without seeing each other's. */
+export interface Line {
+  key: string;
+  name: string;
+  /** The oldest item. It speaks for the line's list, author and purchase. */
+  first: ListItem;
+  items: readonly ListItem[];
+  /** The largest quantity in each unit. Twins asked for the same thing, so they are never summed. */
+  amounts: readonly Amount[];
+  note: string | null;
+}
+
+/** Each different note once, in order. */
+export function joinNotes(notes: readonly (string | null)[]): string | null {
+  const kept: string[] = [];
+  for (const note of notes) {
+    if (note?.trim() && !`\n${kept.join('\n')}\n`.includes(`\n${note}\n`)) kept.push(note);
+  }
+  return kept.join('\n') || null;
+}
+
+function merge(first: ListItem, items: readonly ListItem[]): Line {
+  const amounts: Amount[] = [];
+  for (const { quantity, unit } of items) {
+    const held = amounts.find((amount) => sameUnit(amount, { quantity, unit }));
+    if (!held) amounts.push({ quantity, unit });
+    else if (quantity > held.quantity) Object.assign(held, { quantity, unit });
+  }
+  const note = joinNotes(items.map((item) => item.note));
+  return { key: keyOf(first), name: first.name, first, items, amounts, note };
+}
+
+const lineByFirstItem = new WeakMap<ListItem, Line>();
+
+/** The same items give the same object, so a screen can tell by identity what has changed. */
+export function lineOf(items: readonly ListItem[]): Line | undefined {
+  const [first] = items;
+  if (!first) return undefined;
+  let line = lineByFirstItem.get(first);
+  if (line?.items.length !== items.length || line.items.some((item, index) => item !== items[index])) {
+    lineByFirstItem.set(first, (line = merge(first, items)));
+  }
+  return line;
+}
+
+/** Twins that were ticked together stay one line. Separate purchases each keep their own who and when. */
+const twinKey = perRow((item: ListItem) =>
+  item.bought ? `${keyOf(item)}\n${item.boughtAt}\n${item.boughtBy}` : keyOf(item),
+);
+
+const linesOf = perRow((items: readonly ListItem[]): readonly Line[] => {
+  const twins = new Map<string, ListItem[]>();
+  for (const item of items) {
+    const group = twins.get(twinKey(item));
+    if (group) group.push(item);
+    else twins.set(twinKey(item), [item]);
+  }
+  const lines: Line[] = [];
+  twins.forEach((group) => lines.push(lineOf(group) as Line));
+  return lines;
+});
+
+export const linesToBuy = (rows: ShoppingRows, listId: string) => linesOf(rows.select(TO_BUY_BY_LIST, listId));
+
+export const boughtLines = (rows: ShoppingRows, listId: string) => linesOf(rows.select(BOUGHT_BY_LIST, listId));
+
+/** The duplicate check: the unbought line with that key on that list. */
+export const waitingLine = (rows: ShoppingRows, listId: string, key: string) =>
+  lineOf(rows.select(ITEMS_BY_KEY, key).filter((item) => !item.bought && item.listId === listId));
+
+/** A line's items as they are now, since a screen may have held the line while others changed them. */
+export const currentItems = (rows: ShoppingRows, line: Line) =>
+  line.items.flatMap(({ id }) => {
+    const item = rows.get('listItems', id);
+    return item && item.deletedAt === null ? [item] : [];
+  });

@@ -1,0 +1,53 @@
+import { LIMITS } from '../limits';
+
+export type QuantityProblem = 'notANumber' | 'ambiguousNumber' | 'aboveZero' | 'tooLarge';
+
+const FRACTIONS: Record<string, number> = { '½': 1 / 2, '¼': 1 / 4, '¾': 3 / 4, '⅓': 1 / 3, '⅔': 2 / 3 };
+
+/** Matches what might be meant as a quantity. `readQuantity` says whether it is one. */
+export const NUMBER = String.raw`(?:(?:\d+ ?)?[½¼¾⅓⅔]|(?:\d+ )?\d+/\d+|\d{1,3} \d{3}(?![\d.,])|[.,]?\d+(?:[.,']\d+)*)`;
+
+/** The zero of the full-width, Arabic, Persian, Devanagari, Bengali and Thai digits. */
+const ZEROS = [0xff10, 0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
+const OTHER_DIGIT = /[\uff10-\uff19\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]/g;
+
+/** Swaps one character for one, so that a position in the result is the same position in the text. */
+export function withPlainDigits(text: string): string {
+  return text
+    .replace(OTHER_DIGIT, (digit) => {
+      const code = digit.charCodeAt(0);
+      return String(code - (ZEROS.find((zero) => code >= zero && code <= zero + 9) ?? code));
+    })
+    .replace(/[．٫]/g, '.')
+    .replace(/，/g, ',')
+    .replace(/⁄/g, '/')
+    .replace(/’/g, "'")
+    .replace(/[ｘＸ]/g, 'x');
+}
+
+function valueOf(text: string): number | QuantityProblem {
+  // "1,000" is a thousand in London and one in Madrid, and "2 500" may be two packs of 500.
+  if (/^[1-9]\d{0,2}[., ']\d{3}$/.test(text)) return 'ambiguousNumber';
+  if (/^(?:\d+|\d*[.,]\d+)$/.test(text)) return Number(text.replace(',', '.'));
+  if (/^\d+(?:[., ']\d+)+$/.test(text)) return 'ambiguousNumber';
+  const fraction = /^(?:(\d+ ?)?([½¼¾⅓⅔])|(\d+ )?(\d+)\/([1-9]\d*))$/.exec(text);
+  if (!fraction) return 'notANumber';
+  const [, beforeSign, sign, beforeSlash, top, bottom] = fraction;
+  const part = sign ? (FRACTIONS[sign] ?? 0) : Number(top) / Number(bottom);
+  return Number((Number(beforeSign ?? beforeSlash ?? 0) + part).toFixed(3));
+}
+
+/** Reads a quantity with either decimal sign, or as a fraction. */
+export function readQuantity(typed: string): number | QuantityProblem {
+  const value = valueOf(withPlainDigits(typed).trim().replace(/\s+/g, ' '));
+  if (typeof value === 'string') return value;
+  if (!(value > 0)) return 'aboveZero';
+  return value > LIMITS.quantity ? 'tooLarge' : value;
+}
+
+/** Writes a quantity so that `readQuantity` gives it back. */
+export function writeQuantity(quantity: number, decimalSign = '.'): string {
+  const digits = quantity < 1e-6 ? quantity.toFixed(20).replace(/0+$/, '') : String(quantity);
+  const unambiguous = valueOf(digits) === 'ambiguousNumber' ? `${digits}0` : digits;
+  return unambiguous.replace('.', decimalSign);
+}

@@ -1,0 +1,71 @@
+import type { ListItem } from '../rows/tables';
+import type { Amount } from './amounts';
+import { justBoughtLine } from './hints';
+import { ALL_BOUGHT, PRODUCTS_BY_USE, type ShoppingRows } from './indexes';
+import { keyOf, perRow, searchKey } from './itemKey';
+import { waitingLine } from './lines';
+import { findProduct, isForgotten, type Shopper } from './products';
+
+/** A product, or a bought item that no product stands for. */
+export interface Suggestion extends Amount {
+  name: string;
+}
+
+const searchKeyOf = perRow((row: Suggestion) => ` ${searchKey(row.name)}`);
+const searchKeysOf = perRow((history: readonly Suggestion[]) => history.map(searchKeyOf));
+
+/** One item for each name, the most often bought first. */
+const distinctPurchases = perRow((bought: readonly ListItem[]): readonly ListItem[] => {
+  const tally = new Map<string, { item: ListItem; times: number }>();
+  for (const item of bought) tally.set(keyOf(item), { item, times: (tally.get(keyOf(item))?.times ?? 0) + 1 });
+  return [...tally.values()].sort((a, b) => b.times - a.times).map(({ item }) => item);
+});
+
+type Reader = Pick<Shopper, 'rows' | 'familyId' | 'now'>;
+
+/** Takes the first few that are accepted, skipping repeats and what the family has chosen to forget. */
+function collector({ rows, familyId }: Reader, limit: number) {
+  const found = new Map<string, Suggestion>();
+  return {
+    found,
+    take<Row extends Suggestion>(history: readonly Row[], accepts: (row: Row, index: number) => boolean) {
+      for (let index = 0; index < history.length && found.size < limit; index++) {
+        const row = history[index] as Row;
+        if (!accepts(row, index)) continue;
+        const key = keyOf(row);
+        const product = findProduct(rows, key);
+        if (!found.has(key) && (product || !isForgotten(rows, familyId, key))) found.set(key, product ?? row);
+      }
+    },
+  };
+}
+
+const purchases = (rows: ShoppingRows) => distinctPurchases(rows.select(ALL_BOUGHT));
+
+/** For an empty field: what the family buys most, apart from what is on the list or just came off it. */
+export function usualSuggestions(reader: Reader, listId: string, limit: number): Suggestion[] {
+  const { rows, now } = reader;
+  const { found, take } = collector(reader, limit);
+  const isMissing = (row: Suggestion) =>
+    !waitingLine(rows, listId, keyOf(row)) && !justBoughtLine(rows, listId, keyOf(row), now);
+  take(rows.select(PRODUCTS_BY_USE), (product) => product.timesBought > 0 && isMissing(product));
+  if (found.size < limit) take(purchases(rows), isMissing);
+  return [...found.values()];
+}
+
+/** While typing: names with a word that starts with the text, then names that contain it. Accents don't count. */
+export function matchingSuggestions(reader: Reader, typed: string, limit: number): Suggestion[] {
+  const text = searchKey(typed);
+  const { found, take } = collector(reader, limit);
+  for (const part of [` ${text}`, text]) {
+    for (const history of [reader.rows.select(PRODUCTS_BY_USE), purchases(reader.rows)]) {
+      const keys = searchKeysOf(history);
+      take<Suggestion>(history, (_row, index) => keys[index]?.includes(part) === true);
+    }
+  }
+  return [...found.values()];
+}
+
+/** The amount that a suggestion brings along. */
+export const recalledAmount = ({ quantity, unit }: Suggestion): Amount | null =>
+  unit === null ? null : { quantity, unit };

@@ -1,0 +1,51 @@
+import { deleteRow, updateRow, type Edit } from '../edits';
+import type { ListItem } from '../rows/tables';
+import { mergeInto, UNBOUGHT, type Plan } from './adding';
+import { BOUGHT_BY_LIST } from './indexes';
+import { boughtLines, currentItems, waitingLine, type Line } from './lines';
+import { findProduct, isForgotten, recordPurchase, retractPurchase, type Shopper } from './products';
+
+/** A slip is noticed in the shop. Un-ticking later than this means that the thing is needed again. */
+const SLIP_MS = 60 * 60 * 1000;
+
+export const deleteItems = (items: readonly ListItem[]) => items.map(({ id }) => deleteRow('listItems', id));
+
+export function markBought(shopper: Shopper, line: Line): Edit[] {
+  const purchase = { boughtBy: shopper.userId, boughtAt: shopper.now };
+  const items = currentItems(shopper.rows, line).filter((item) => !item.bought);
+  if (!items[0]) return [];
+  return [
+    ...items.map(({ id }) => updateRow('listItems', id, { bought: true, ...purchase })),
+    ...recordPurchase(shopper, { ...items[0], ...purchase }),
+  ];
+}
+
+export function planUntick(shopper: Shopper, line: Line): Plan {
+  const items = currentItems(shopper.rows, line).filter((item) => item.bought);
+  const [first] = items;
+  if (!first) return { kind: 'ready', edits: [] };
+  const wasASlip = Date.parse(shopper.now) - Date.parse(first.boughtAt ?? '') < SLIP_MS;
+  const history = retractPurchase(shopper, first, { wasASlip });
+  const waiting = waitingLine(shopper.rows, first.listId, line.key);
+  if (waiting) {
+    const merge = mergeInto(shopper, waiting, line.amounts, line.note);
+    return { ...merge, edits: [...merge.edits, ...deleteItems(items), ...history] };
+  }
+  return { kind: 'ready', edits: [...items.map(({ id }) => updateRow('listItems', id, UNBOUGHT)), ...history] };
+}
+
+/** Also records the purchases that another program ticked, whose only trace is about to go. */
+export function clearBought(shopper: Shopper, listId: string): Edit[] {
+  const { rows, familyId } = shopper;
+  const unrecorded = new Map<string, { latest: ListItem; times: number }>();
+  for (const { key, first } of boughtLines(rows, listId)) {
+    const product = findProduct(rows, key);
+    if (product ? product.timesBought > 0 : isForgotten(rows, familyId, key)) continue;
+    const { latest = first, times = 0 } = unrecorded.get(key) ?? {};
+    unrecorded.set(key, { latest, times: times + 1 });
+  }
+  return [
+    ...deleteItems(rows.select(BOUGHT_BY_LIST, listId)),
+    ...[...unrecorded.values()].flatMap(({ latest, times }) => recordPurchase(shopper, latest, times)),
+  ];
+}
