@@ -34,7 +34,12 @@ export const setAmount = (line: Line, from: Amount, to: Amount) =>
   line.items.filter((item) => sameUnit(item, from)).map(({ id }) => updateRow('listItems', id, to));
 
 /** Adds amounts and a note to a line that is already waiting. With no amounts, it adds one more. */
-export function mergeInto(shopper: Shopper, line: Line, more: readonly Amount[], note: string | null): Question {
+export function mergeInto(
+  shopper: Shopper,
+  line: Line,
+  more: readonly Amount[],
+  note: string | null,
+): Question {
   const [held = ONE] = line.amounts;
   const steps = more.map((amount) => {
     const same = line.amounts.find((other) => sameUnit(other, amount));

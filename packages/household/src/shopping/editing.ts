@@ -32,7 +32,9 @@ function historyEdits(shopper: Shopper, line: Line, changes: LineChanges): Edit[
   if (changes.aisle && changes.aisle !== aisleOf(shopper.rows, itemKey(name))) {
     return correctAisle(shopper, name, changes.aisle);
   }
-  const newUnit = changes.amounts?.find((amount) => amount && !line.amounts.some((old) => sameUnit(old, amount)));
+  const newUnit = changes.amounts?.find(
+    (amount) => amount && !line.amounts.some((old) => sameUnit(old, amount)),
+  );
   return changes.name !== undefined || newUnit ? recordUse(shopper, name, newUnit ?? null) : [];
 }
 

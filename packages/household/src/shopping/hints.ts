@@ -17,7 +17,12 @@ function latestBought(items: readonly ListItem[]): ListItem | undefined {
 }
 
 /** The line with that key that was bought from that list in the last day. */
-export function justBoughtLine(rows: ShoppingRows, listId: string, key: string, now: string): Line | undefined {
+export function justBoughtLine(
+  rows: ShoppingRows,
+  listId: string,
+  key: string,
+  now: string,
+): Line | undefined {
   const onList = rows.select(ITEMS_BY_KEY, key).filter((item) => item.listId === listId);
   const latest = latestBought(onList);
   if (!latest || !isWithinADay(latest.boughtAt, now)) return undefined;

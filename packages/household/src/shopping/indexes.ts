@@ -31,7 +31,10 @@ export const BOUGHT_BY_LIST: Index<'listItems'> = {
   compare: latestPurchaseFirst,
 };
 
-export const ALL_BOUGHT: Index<'listItems'> = { table: 'listItems', keys: (item) => (item.bought ? '' : null) };
+export const ALL_BOUGHT: Index<'listItems'> = {
+  table: 'listItems',
+  keys: (item) => (item.bought ? '' : null),
+};
 
 export const ITEMS_BY_KEY: Index<'listItems'> = { table: 'listItems', keys: keyOf };
 

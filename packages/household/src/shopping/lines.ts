@@ -65,9 +65,11 @@ const linesOf = perRow((items: readonly ListItem[]): readonly Line[] => {
   return lines;
 });
 
-export const linesToBuy = (rows: ShoppingRows, listId: string) => linesOf(rows.select(TO_BUY_BY_LIST, listId));
+export const linesToBuy = (rows: ShoppingRows, listId: string) =>
+  linesOf(rows.select(TO_BUY_BY_LIST, listId));
 
-export const boughtLines = (rows: ShoppingRows, listId: string) => linesOf(rows.select(BOUGHT_BY_LIST, listId));
+export const boughtLines = (rows: ShoppingRows, listId: string) =>
+  linesOf(rows.select(BOUGHT_BY_LIST, listId));
 
 /** The duplicate check: the unbought line with that key on that list. */
 export const waitingLine = (rows: ShoppingRows, listId: string, key: string) =>

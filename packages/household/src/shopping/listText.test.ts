@@ -46,7 +46,11 @@ describe('readListText', () => {
 });
 
 describe('writeListText', () => {
-  const line = (name, quantity = 1, unit = null, note = null) => ({ name, amounts: [{ quantity, unit }], note });
+  const line = (name, quantity = 1, unit = null, note = null) => ({
+    name,
+    amounts: [{ quantity, unit }],
+    note,
+  });
 
   it('writes what a person would', () => {
     const lines = [
@@ -66,15 +70,35 @@ describe('writeListText', () => {
   });
 
   it('pastes back the same, whatever the names, units and notes look like', () => {
-    const pieces = fc.constantFrom(...'2 1,000 x × kg of Milk — ↵ " \\ - [x] 1. : # é'.split(' '), ' ', ' ', '\n', '\u2028');
+    const pieces = fc.constantFrom(
+      ...'2 1,000 x × kg of Milk — ↵ " \\ - [x] 1. : # é'.split(' '),
+      ' ',
+      ' ',
+      '\n',
+      '\u2028',
+    );
     const text = (maxLength) => fc.string({ unit: pieces, minLength: 1, maxLength });
-    const label = (maxLength) => text(maxLength).map((value) => value.trim()).filter((value) => value !== '');
-    const quantity = fc.oneof(fc.constant(1), fc.integer({ min: 1, max: 9_999 }).map((count) => count / 1000));
-    const anyLine = fc.tuple(label(6), quantity, fc.option(label(3), { freq: 2 }), fc.option(text(6), { freq: 2 }));
+    const label = (maxLength) =>
+      text(maxLength)
+        .map((value) => value.trim())
+        .filter((value) => value !== '');
+    const quantity = fc.oneof(
+      fc.constant(1),
+      fc.integer({ min: 1, max: 9_999 }).map((count) => count / 1000),
+    );
+    const anyLine = fc.tuple(
+      label(6),
+      quantity,
+      fc.option(label(3), { freq: 2 }),
+      fc.option(text(6), { freq: 2 }),
+    );
     fc.assert(
       fc.property(fc.array(anyLine, { maxLength: 4 }), fc.boolean(), (values, sameFamily) => {
         const isKnown = (name) => values.some(([known]) => itemKey(known) === itemKey(name));
-        const written = writeListText(values.map((fields) => line(...fields)), isKnown);
+        const written = writeListText(
+          values.map((fields) => line(...fields)),
+          isKnown,
+        );
         const read = readings(written, sameFamily ? isKnown : unknown);
         expect(read.map((one) => ({ ...one, amount: one.amount ?? ONE }))).toEqual(
           values.map((fields) => item(...fields)),

@@ -3,10 +3,18 @@ import { LIMITS } from '../limits';
 import { isOne, ONE, type Amount } from './amounts';
 import type { Line } from './lines';
 import { readQuantity, writeQuantity } from './numbers';
-import { checkWanted, readEntry, tidyName, type IsKnownName, type Unreadable, type Wanted } from './readEntry';
+import {
+  checkWanted,
+  readEntry,
+  tidyName,
+  type IsKnownName,
+  type Unreadable,
+  type Wanted,
+} from './readEntry';
 
 const LINE_END = /[\n\r\v\f\u0085\u2028\u2029]/;
-const BULLET = /^(?:[•◦▪▫‣⁃●○■□·・☐☑☒✓✔✅⬜]\ufe0f?|[*+>–—-](?!\d)|\[[ xX✓]?\]|\( \)|\(?\d{1,3}\)|\d{1,3}\.(?!\d)) ?/;
+const BULLET =
+  /^(?:[•◦▪▫‣⁃●○■□·・☐☑☒✓✔✅⬜]\ufe0f?|[*+>–—-](?!\d)|\[[ xX✓]?\]|\( \)|\(?\d{1,3}\)|\d{1,3}\.(?!\d)) ?/;
 const HEADING = /^(?:#{1,6} .*|[^•*+–—-].*:|[-=_*—]{3,})$/;
 const NOTE_MARK = ' — ';
 const BREAK_MARK = ' ↵ ';

@@ -27,7 +27,11 @@ export const knownNames = (rows: ShoppingRows) => (name: string) => {
   return findProduct(rows, key) !== undefined || rows.select(ITEMS_BY_KEY, key).length > 0;
 };
 
-function writeProduct({ rows, familyId }: Shopper, name: string, fields: Partial<Fields<'products'>>): Edit[] {
+function writeProduct(
+  { rows, familyId }: Shopper,
+  name: string,
+  fields: Partial<Fields<'products'>>,
+): Edit[] {
   const key = itemKey(name);
   const product = findProduct(rows, key);
   if (product) {
@@ -65,7 +69,11 @@ export function recordPurchase(shopper: Shopper, purchase: Purchase, times = 1):
 }
 
 /** Stops the warning about a purchase. One that was a slip of the finger is not counted either. */
-export function retractPurchase(shopper: Shopper, item: ListItem, { wasASlip }: { wasASlip: boolean }): Edit[] {
+export function retractPurchase(
+  shopper: Shopper,
+  item: ListItem,
+  { wasASlip }: { wasASlip: boolean },
+): Edit[] {
   const product = findProduct(shopper.rows, itemKey(item.name));
   if (!product || product.lastBoughtAt !== item.boughtAt) return [];
   const timesBought = Math.max(product.timesBought - Number(wasASlip), 0);

@@ -65,12 +65,16 @@ describe('readEntry', () => {
     expect(readEntry('2 3 Musketeers', isKnown)).toMatchObject({ name: '3 Musketeers' });
   });
 
-  it.each(['1,000 g flour', '1.500 kg flour', 'flour 1,000 g', '2 500 g pasta', "1'000 g flour", '1.000,5 g salt'])(
-    'refuses to guess what "%s" means',
-    (typed) => {
-      expect(readEntry(typed, unknown)).toEqual({ problem: 'ambiguousNumber' });
-    },
-  );
+  it.each([
+    '1,000 g flour',
+    '1.500 kg flour',
+    'flour 1,000 g',
+    '2 500 g pasta',
+    "1'000 g flour",
+    '1.000,5 g salt',
+  ])('refuses to guess what "%s" means', (typed) => {
+    expect(readEntry(typed, unknown)).toEqual({ problem: 'ambiguousNumber' });
+  });
 
   it('refuses what is past a limit', () => {
     expect(readLine('100000 eggs', unknown)).toEqual({ problem: 'tooLarge' });
@@ -81,7 +85,11 @@ describe('readEntry', () => {
   });
 
   it('gives a storable item or a problem for any text', () => {
-    const pieces = fc.constantFrom(...'0 1 9 000 , . / x × ½ kg cans of — " \\ ( ) - é \ud83e'.split(' '), ' ', '\t');
+    const pieces = fc.constantFrom(
+      ...'0 1 9 000 , . / x × ½ kg cans of — " \\ ( ) - é \ud83e'.split(' '),
+      ' ',
+      '\t',
+    );
     const text = fc.oneof(fc.string({ unit: pieces, maxLength: 30 }), fc.string({ unit: 'binary' }));
     fc.assert(
       fc.property(text, (typed) => {

@@ -32,7 +32,10 @@ const LEADING_TIMES = new RegExp(`^(?:(${NUMBER}) ?${TIMES}|[x×] ?(${NUMBER}) )
 const LEADING_ANY_UNIT = new RegExp(`^(${NUMBER}) ([^×\\d][^×]*) × (?=\\D)`);
 const LEADING_UNIT = new RegExp(`^(${NUMBER}) ?([^\\s\\d]+) (?:(?:of|de|[-–x×]) )?(?=.)`, 'i');
 const LEADING_COUNT = new RegExp(`^(${NUMBER}) (?:[-–] )?(?=.)`);
-const TRAILING_TIMES = new RegExp(`(?:(?: [x*]| ?×) ?(${NUMBER})| (${NUMBER}) ?[x×]| \\((\\d{1,2})\\))$`, 'i');
+const TRAILING_TIMES = new RegExp(
+  `(?:(?: [x*]| ?×) ?(${NUMBER})| (${NUMBER}) ?[x×]| \\((\\d{1,2})\\))$`,
+  'i',
+);
 const TRAILING_UNIT = new RegExp(`(?:[,:]| [-–x×])? \\(?(${NUMBER}) ?([^\\s\\d)]+)\\)?$`, 'i');
 
 function reading(name: string, number: string, unitWord?: string): NameAndAmount | Unreadable | undefined {
@@ -44,7 +47,9 @@ function reading(name: string, number: string, unitWord?: string): NameAndAmount
     unit = unitNamedBy(unitWord, typeof quantity === 'number' ? quantity : 1);
   }
   if (unit === undefined || quantity === 'notANumber') return undefined;
-  return typeof quantity === 'string' ? { problem: quantity } : { name: name.trim(), amount: { quantity, unit } };
+  return typeof quantity === 'string'
+    ? { problem: quantity }
+    : { name: name.trim(), amount: { quantity, unit } };
 }
 
 function readLeading(text: string, plain: string): NameAndAmount | Unreadable | undefined {
@@ -65,7 +70,8 @@ function readLeading(text: string, plain: string): NameAndAmount | Unreadable | 
     const [, number = '', unit = ''] = match;
     const counted = reading(after(match), number);
     if (!counted || 'problem' in counted) return counted;
-    if (counted.amount && unit.length <= LIMITS.unit) return { ...counted, amount: { ...counted.amount, unit } };
+    if (counted.amount && unit.length <= LIMITS.unit)
+      return { ...counted, amount: { ...counted.amount, unit } };
   }
   match = LEADING_COUNT.exec(plain);
   if (!match || DESCRIBING.test(searchKey(after(match)))) return undefined;

@@ -17,7 +17,8 @@ const searchKeysOf = perRow((history: readonly Suggestion[]) => history.map(sear
 /** One item for each name, the most often bought first. */
 const distinctPurchases = perRow((bought: readonly ListItem[]): readonly ListItem[] => {
   const tally = new Map<string, { item: ListItem; times: number }>();
-  for (const item of bought) tally.set(keyOf(item), { item, times: (tally.get(keyOf(item))?.times ?? 0) + 1 });
+  for (const item of bought)
+    tally.set(keyOf(item), { item, times: (tally.get(keyOf(item))?.times ?? 0) + 1 });
   return [...tally.values()].sort((a, b) => b.times - a.times).map(({ item }) => item);
 });
 

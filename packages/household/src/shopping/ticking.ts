@@ -31,7 +31,10 @@ export function planUntick(shopper: Shopper, line: Line): Plan {
     const merge = mergeInto(shopper, waiting, line.amounts, line.note);
     return { ...merge, edits: [...merge.edits, ...deleteItems(items), ...history] };
   }
-  return { kind: 'ready', edits: [...items.map(({ id }) => updateRow('listItems', id, UNBOUGHT)), ...history] };
+  return {
+    kind: 'ready',
+    edits: [...items.map(({ id }) => updateRow('listItems', id, UNBOUGHT)), ...history],
+  };
 }
 
 /** Also records the purchases that another program ticked, whose only trace is about to go. */

@@ -79,7 +79,8 @@ export function unitNamedBy(word: string, quantity: number): string | undefined 
 }
 
 /** Equal for units that may be summed, such as "L" and "litres", or "can" and "latas". */
-export const unitKey = (unit: string | null) => (unit === null ? '' : (findUnit(unit)?.key ?? searchKey(unit)));
+export const unitKey = (unit: string | null) =>
+  unit === null ? '' : (findUnit(unit)?.key ?? searchKey(unit));
 
 /** A known unit in the form that suits the quantity; any other as it is. */
 export function unitFor(unit: string, quantity: number): string {

@@ -1,0 +1,114 @@
+import { describe, expect, it } from 'vitest';
+
+import { deleteRow } from '../edits';
+import { otherListsWaiting, recentPurchase } from './hints';
+import { BEN, MARKET, PHARMACY, testShop } from './testShop';
+import { clearBought, markBought } from './ticking';
+
+describe('adding what is already waiting', () => {
+  it.each([
+    ['Milk', ' milk ', '2 Milk'],
+    ['Milk', '3 MILK — the blue one', '4 Milk (the blue one)'],
+    ['Milk — blue', 'milk — blue', '2 Milk (blue)'],
+    ['Milk — blue', 'milk — large', '2 Milk (blue\nlarge)'],
+    ['0.1 kg Ham', '0.2 kilos ham', '0.3 kg Ham'],
+    ['1 can Tuna', '2 latas tuna', '3 cans Tuna'],
+    ['500 g Flour', 'flour', '600 g Flour'],
+    ['99999 Eggs', '5 eggs', '99999 Eggs'],
+    ['1 kg Rice', '500 g rice', '1 kg + 500 g Rice'],
+    ['2 l Milk', '3 milk', '2 l + 3 Milk'],
+  ])('asks, then turns "%s" and "%s" into one line', (first, second, line) => {
+    const shop = testShop();
+    shop.add(first);
+    expect(shop.plan(second).kind).toBe('duplicate');
+    shop.add(second);
+    expect(shop.toBuy()).toEqual([line]);
+  });
+
+  it('keeps both notes when they do not fit in one', () => {
+    const shop = testShop();
+    shop.add(`Milk — ${'a'.repeat(2_000)}`);
+    shop.add('Milk — blue');
+    expect(shop.toBuy()).toEqual([`2 Milk (${'a'.repeat(2_000)}\nblue)`]);
+  });
+
+  it('checks against items that have no product', () => {
+    const shop = testShop();
+    shop.arrive({ name: '3 Musketeers' });
+    expect(shop.plan('3 musketeers')).toMatchObject({ kind: 'duplicate', amount: { quantity: 2 } });
+  });
+
+  it('only hints at another list, for as long as that list exists', () => {
+    const shop = testShop();
+    shop.add('Soap', PHARMACY);
+    expect(shop.plan('soap').kind).toBe('ready');
+    expect(otherListsWaiting(shop.rows, MARKET, 'soap')).toEqual(['Pharmacy']);
+    expect(otherListsWaiting(shop.rows, PHARMACY, 'soap')).toEqual([]);
+    shop.commit([deleteRow('shoppingLists', PHARMACY)]);
+    expect(otherListsWaiting(shop.rows, MARKET, 'soap')).toEqual([]);
+  });
+});
+
+describe('twins added on two devices', () => {
+  function withTwins() {
+    const shop = testShop();
+    shop.add('2 Milk — blue');
+    shop.arrive({ name: 'MILK', quantity: 3, note: 'large' });
+    return shop;
+  }
+
+  it('show as one line with the larger quantity and both notes', () => {
+    expect(withTwins().toBuy()).toEqual(['3 Milk (blue\nlarge)']);
+  });
+
+  it('are increased and ticked together', () => {
+    const shop = withTwins();
+    shop.add('milk');
+    shop.commit(markBought(shop.as(), shop.line('Milk')));
+    expect([shop.toBuy(), shop.bought()]).toEqual([[], ['4 Milk (blue\nlarge)']]);
+  });
+
+  it('leave every other line the same object', () => {
+    const shop = withTwins();
+    const before = shop.line('Milk');
+    shop.add('Eggs');
+    expect(shop.line('Milk')).toBe(before);
+  });
+});
+
+describe('adding what was just bought', () => {
+  function afterBenBoughtMilk() {
+    const shop = testShop();
+    shop.add('2 Milk — blue');
+    shop.commit(markBought(shop.as(BEN), shop.line('Milk')), BEN);
+    return shop;
+  }
+
+  it('says who bought it and puts it back as it was', () => {
+    const shop = afterBenBoughtMilk();
+    expect(shop.plan('milk')).toMatchObject({ kind: 'justBought', line: { first: { boughtBy: BEN } } });
+    shop.add('milk');
+    expect([shop.toBuy(), shop.bought()]).toEqual([['2 Milk (blue)'], []]);
+    expect(recentPurchase(shop.rows, 'milk', shop.as().now)).toBeUndefined();
+  });
+
+  it('puts it back with a typed amount and note', () => {
+    const shop = afterBenBoughtMilk();
+    shop.add('1 l milk — for the cake');
+    expect(shop.toBuy()).toEqual(['1 l Milk (blue\nfor the cake)']);
+  });
+
+  it('still knows of the purchase after Clear bought, until a day has passed', () => {
+    const shop = afterBenBoughtMilk();
+    shop.commit(clearBought(shop.as(BEN), MARKET), BEN);
+    expect(recentPurchase(shop.rows, 'milk', shop.as().now)).toMatchObject({ by: BEN });
+    shop.hoursPass(24);
+    expect(recentPurchase(shop.rows, 'milk', shop.as().now)).toBeUndefined();
+  });
+
+  it('asks nothing a day later', () => {
+    const shop = afterBenBoughtMilk();
+    shop.hoursPass(24);
+    expect(shop.plan('milk').kind).toBe('ready');
+  });
+});

@@ -1,0 +1,67 @@
+import { expect, it } from 'vitest';
+
+import { forgetProduct } from './products';
+import { matchingSuggestions, recalledAmount, usualSuggestions } from './suggestions';
+import { MARKET, testShop } from './testShop';
+import { clearBought, markBought, planUntick } from './ticking';
+
+function afterBuying(...entries) {
+  const shop = testShop();
+  for (const entry of entries) {
+    shop.add(entry);
+    shop.commit(markBought(shop.as(), shop.line(entry.replace(/^\d+ (g )?/, ''))));
+    shop.commit(clearBought(shop.as(), MARKET));
+  }
+  return shop;
+}
+const usual = (shop) => usualSuggestions(shop.as(), MARKET, 5).map(({ name }) => name);
+const matching = (shop, typed) => matchingSuggestions(shop.as(), typed, 5).map(({ name }) => name);
+
+it('offers what is bought most, after Clear bought too, unless it is on the list', () => {
+  const shop = afterBuying('Rice', 'Milk', 'Eggs', 'Milk', 'Eggs', 'Milk');
+  expect(usual(shop)).toEqual(['Milk', 'Eggs', 'Rice']);
+  shop.add('milk');
+  expect(usual(shop)).toEqual(['Eggs', 'Rice']);
+});
+
+it('does not count a tick that was taken back', () => {
+  const shop = afterBuying('Rice', 'Rice', 'Milk');
+  shop.add('Milk');
+  for (let slip = 0; slip < 3; slip++) {
+    shop.commit(markBought(shop.as(), shop.line('Milk')));
+    shop.commit(planUntick(shop.as(), shop.boughtLine('Milk')).edits);
+  }
+  expect(matching(shop, 'i')).toEqual(['Rice', 'Milk']);
+});
+
+it('matches without accents, starts of words first', () => {
+  const shop = afterBuying('Pijamas', 'Pijamas', 'Jamón', 'Fig jam');
+  expect(matching(shop, 'JAM')).toEqual(['Jamón', 'Fig jam', 'Pijamas']);
+  expect(matching(shop, 'jamon')).toEqual(['Jamón']);
+});
+
+it('recalls an amount that has a unit, and not a bare count', () => {
+  const shop = afterBuying('500 g Flour', '6 Eggs');
+  expect(usualSuggestions(shop.as(), MARKET, 5).map(recalledAmount)).toEqual([
+    { quantity: 500, unit: 'g' },
+    null,
+  ]);
+});
+
+it('forgets a name until it is used again, when it starts afresh', () => {
+  const shop = afterBuying('500 g Flour');
+  shop.commit(forgetProduct(shop.as(), 'flour'));
+  expect([usual(shop), matching(shop, 'fl')]).toEqual([[], []]);
+  shop.add('Flour');
+  expect(matchingSuggestions(shop.as(), 'fl', 5)).toMatchObject([{ unit: null, timesBought: 0 }]);
+});
+
+it('learns from, keeps and forgets items that another program ticked', () => {
+  const shop = testShop();
+  for (const name of ['Tea', 'Salt', 'Salt', 'Oil']) shop.arrive({ name, bought: true });
+  shop.hoursPass(48);
+  shop.commit(forgetProduct(shop.as(), 'Oil'));
+  expect(usual(shop)).toEqual(['Salt', 'Tea']);
+  shop.commit(clearBought(shop.as(), MARKET));
+  expect(usual(shop)).toEqual(['Salt', 'Tea']);
+});
