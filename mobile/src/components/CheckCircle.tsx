@@ -1,0 +1,28 @@
+import { View } from 'react-native';
+
+import { radius, themedStyles } from '@/theme';
+
+import { Icon } from './Icon';
+
+/** Only the drawing: the row around it is the checkbox. */
+export function CheckCircle({ checked }: { checked: boolean }) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.circle, checked && styles.checked]}>
+      {checked && <Icon name="check" size={18} color="onBrand" />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  circle: {
+    width: 28,
+    height: 28,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    borderWidth: 2,
+    borderColor: colors.outline,
+  },
+  checked: { backgroundColor: colors.brand, borderColor: colors.brand },
+}));

@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { toggleState } from '@/platform/toggleState';
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface Props {
+  label: string;
+  onPress(): void;
+  onLongPress?(): void;
+  /** Leave it out for a chip that acts instead of choosing. */
+  selected?: boolean;
+  /** An icon or avatar before the label. */
+  leading?: ReactNode;
+  /** Where the label alone would not say what it does. */
+  name?: string;
+}
+
+export function Chip({ label, onPress, onLongPress, selected, leading, name }: Props) {
+  const styles = useStyles();
+  return (
+    <Touchable
+      aria-label={name ?? label}
+      {...toggleState(selected)}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={styles.target}
+    >
+      <View style={[styles.chip, selected && styles.selected]}>
+        {leading}
+        <Text variant="label" color={selected ? 'onBrand' : 'title'} numberOfLines={1} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** Chips that wrap onto further lines, or with `scroll` stay on one line from edge to edge. */
+export function ChipRow({ children, scroll }: { children: ReactNode; scroll?: boolean }) {
+  const styles = useStyles();
+  if (!scroll) return <View style={styles.wrapping}>{children}</View>;
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="always"
+      style={styles.scroller}
+      contentContainerStyle={styles.line}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: size.touch, minWidth: size.touch, maxWidth: 280, justifyContent: 'center' },
+  chip: {
+    minHeight: 38,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: space.md,
+    borderRadius: radius.pill,
+    borderWidth: 1,
+    borderColor: colors.line,
+    backgroundColor: colors.card,
+  },
+  selected: { backgroundColor: colors.brand, borderColor: colors.brand },
+  label: { flexShrink: 1 },
+  wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  line: { gap: 6, paddingHorizontal: space.lg },
+}));

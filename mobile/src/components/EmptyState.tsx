@@ -1,0 +1,48 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSyncStatus } from '@/hooks/useReplica';
+import { space } from '@/theme';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconDisc } from './IconDisc';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function Placard({ icon, title, hint, action }: Props) {
+  return (
+    <View style={styles.placard}>
+      <IconDisc icon={icon} size={72} />
+      <Text variant="heading" style={styles.centred}>
+        {title}
+      </Text>
+      {hint !== undefined && (
+        <Text color="quiet" style={styles.centred}>
+          {hint}
+        </Text>
+      )}
+      {action && <Button kind="secondary" {...action} style={styles.action} />}
+    </View>
+  );
+}
+
+/** Says that there is nothing here only once the family's data has arrived. */
+export function EmptyState(props: Props) {
+  const { t } = useTranslation();
+  const complete = useSyncStatus((status) => status.complete);
+  if (complete) return <Placard {...props} />;
+  return <Placard icon="download-cloud" title={t('sync.fetching')} hint={t('sync.fetchingHint')} />;
+}
+
+const styles = StyleSheet.create({
+  placard: { alignItems: 'center', gap: space.md, paddingHorizontal: space.xxl, paddingVertical: 56 },
+  centred: { textAlign: 'center' },
+  action: { marginTop: space.xs },
+});

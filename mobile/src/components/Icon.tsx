@@ -1,0 +1,16 @@
+import Feather from '@expo/vector-icons/Feather';
+
+import { useColors, type ColorName } from '@/theme';
+
+export type IconName = keyof typeof Feather.glyphMap;
+
+interface Props {
+  name: IconName;
+  size?: number;
+  color?: ColorName;
+}
+
+/** Decoration only: the control around it carries the name. */
+export function Icon({ name, size = 20, color = 'brand' }: Props) {
+  return <Feather name={name} size={size} color={useColors()[color]} aria-hidden />;
+}

@@ -1,0 +1,44 @@
+import { View } from 'react-native';
+
+import { radius, space, themedStyles } from '@/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+export type Tone = 'brand' | 'good' | 'warning' | 'bad' | 'neutral';
+
+interface Props {
+  label: string;
+  tone?: Tone;
+  icon?: IconName;
+  testID?: string;
+}
+
+export function Pill({ label, tone = 'neutral', icon, testID }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.pill, styles[tone]]}>
+      {icon && <Icon name={icon} size={14} color={tone} />}
+      <Text variant="pill" color={tone} testID={testID} style={styles.label}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  pill: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: 6,
+    borderRadius: radius.pill,
+  },
+  label: { flexShrink: 1 },
+  brand: { backgroundColor: colors.brandTint },
+  good: { backgroundColor: colors.goodTint },
+  warning: { backgroundColor: colors.warningTint },
+  bad: { backgroundColor: colors.badTint },
+  neutral: { backgroundColor: colors.neutralTint },
+}));

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AboveKeyboard } from '@/platform/AboveKeyboard';
+import { size, space, themedStyles } from '@/theme';
+
+interface Props {
+  header?: ReactNode;
+  /** A bar that stays at the bottom, above the keyboard and the home bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The page behind every screen, with its content in a centred column. */
+export function Screen({ header, footer, children }: Props) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <AboveKeyboard style={styles.page} bottomInset={footer ? insets.bottom : 0}>
+      {header ?? <View style={{ height: insets.top }} />}
+      <Column grow>{children}</Column>
+      {footer && (
+        <View style={[styles.footer, { paddingBottom: insets.bottom }]}>
+          <Column>{footer}</Column>
+        </View>
+      )}
+    </AboveKeyboard>
+  );
+}
+
+export function Column({ grow, children }: { grow?: boolean; children: ReactNode }) {
+  const styles = useStyles();
+  const { left, right } = useSafeAreaInsets();
+  return <View style={[styles.column, grow && styles.grow, { paddingLeft: left, paddingRight: right }]}>{children}</View>;
+}
+
+/** Scrolling content with the page's margins, for forms and short pages. */
+export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      {...props}
+      contentContainerStyle={[styles.body, { paddingBottom: space.lg + bottom }, contentContainerStyle]}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
+  grow: { flex: 1 },
+  footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
+  body: { padding: space.lg, gap: space.lg },
+}));

@@ -1,0 +1,48 @@
+import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
+
+import { font, themedStyles, type ColorName } from '@/theme';
+
+const variants = StyleSheet.create({
+  screenTitle: { ...font(900), fontSize: 28 },
+  sheetTitle: { ...font(900), fontSize: 23 },
+  heading: { ...font(800), fontSize: 19 },
+  row: { ...font(700), fontSize: 17 },
+  body: { ...font(400), fontSize: 16 },
+  button: { ...font(800), fontSize: 16 },
+  label: { ...font(700), fontSize: 14 },
+  caption: { ...font(600), fontSize: 13 },
+  pill: { ...font(800), fontSize: 13 },
+  section: { ...font(800), fontSize: 12, letterSpacing: 0.8, textTransform: 'uppercase' },
+});
+type Variant = keyof typeof variants;
+
+const DEFAULT_COLORS: Record<Variant, ColorName> = {
+  screenTitle: 'brand',
+  sheetTitle: 'title',
+  heading: 'title',
+  row: 'title',
+  body: 'body',
+  button: 'brand',
+  label: 'title',
+  caption: 'quiet',
+  pill: 'neutral',
+  section: 'quiet',
+};
+
+const useInks = themedStyles(
+  (colors) =>
+    Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])) as Record<
+      ColorName,
+      TextStyle
+    >,
+);
+
+interface Props extends TextProps {
+  variant?: Variant;
+  color?: ColorName;
+}
+
+export function Text({ variant = 'body', color = DEFAULT_COLORS[variant], style, ...props }: Props) {
+  const inks = useInks();
+  return <NativeText maxFontSizeMultiplier={2} {...props} style={[variants[variant], inks[color], style]} />;
+}

@@ -1,0 +1,27 @@
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { pressOnSpace } from '@/platform/spaceKey';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress(): void;
+  style?: StyleProp<ViewStyle>;
+  pressedStyle?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: it has a role, answers the keyboard and shows that it was pressed. */
+export function Touchable({ role = 'button', onPress, style, pressedStyle = styles.pressed, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role={role}
+      onPress={() => onPress()}
+      {...(role !== 'button' && pressOnSpace(onPress))}
+      {...props}
+      style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && styles.disabled]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.6 },
+  disabled: { opacity: 0.5 },
+});

@@ -1,0 +1,75 @@
+import { useEffect, useImperativeHandle, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { radius, space, themedStyles } from '@/theme';
+
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { useOpenSheet } from './stack';
+
+const RISE = 32;
+
+export interface SheetProps {
+  title: string;
+  /** Buttons that stay in view, above the keyboard, while the rest scrolls. */
+  footer?: ReactNode;
+  /** Rows reach the sheet's edges. */
+  flush?: boolean;
+  /** Asked before Back, Escape, the backdrop or the cross closes the sheet. */
+  mayDismiss?(): Promise<boolean>;
+  children?: ReactNode;
+}
+
+export function Sheet({ title, footer, flush, mayDismiss, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const sheet = useOpenSheet();
+  const dismiss = async () => {
+    if (!mayDismiss || (await mayDismiss())) sheet.close();
+  };
+  useImperativeHandle(sheet.dismiss, () => dismiss);
+
+  const drop = useSharedValue(RISE);
+  useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
+
+  return (
+    <Animated.View style={[styles.panel, { paddingBottom: bottom + space.lg }, rising]}>
+      <View style={styles.header}>
+        <Text variant="sheetTitle" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="x" color="quiet" label={t('common.close')} onPress={dismiss} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={flush ? styles.flush : styles.body}>
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  panel: {
+    flexShrink: 1,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: space.xl,
+    paddingRight: space.sm,
+    paddingTop: space.lg,
+  },
+  title: { flex: 1 },
+  scroller: { flexGrow: 0 },
+  body: { paddingHorizontal: space.xl, paddingVertical: space.xs, gap: space.lg },
+  flush: { paddingHorizontal: space.xs },
+  footer: { paddingHorizontal: space.xl, paddingTop: space.md, gap: 10 },
+}));

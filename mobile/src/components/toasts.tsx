@@ -1,0 +1,85 @@
+import type { Committed } from '@family-organizer/sync';
+import { t } from 'i18next';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+
+import { radius, size, space, themedStyles } from '@/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** Clear of the tab bar with its "+", and of the field for new items. */
+const BOTTOM_CLEARANCE = 140;
+
+interface Message {
+  text: string;
+  action?: { label: string; onPress(): void };
+}
+
+export function showToast(text: string, action?: Message['action'], visibilityTime = action ? 6_000 : 4_000) {
+  AccessibilityInfo.announceForAccessibility(text);
+  Toast.show({ type: 'message', props: { text, action }, visibilityTime });
+}
+
+export function showUndo(text: string, committed: Pick<Committed, 'undo'>) {
+  showToast(text, { label: t('common.undo'), onPress: committed.undo });
+}
+
+/** For news that takes a while to read, or that must not be missed. */
+export const showNotice = (text: string) => showToast(text, { label: t('common.ok'), onPress: hideToast }, 20_000);
+
+export const hideToast = () => Toast.hide();
+
+function Bubble({ text, action }: Message) {
+  const styles = useStyles();
+  const act = () => {
+    hideToast();
+    action?.onPress();
+  };
+  return (
+    <View role="status" style={styles.bubble}>
+      <Text variant="label" color="onToast" style={styles.text}>
+        {text}
+      </Text>
+      {action && (
+        <Touchable onPress={act} style={styles.action}>
+          <Text variant="button" color="toastAction">
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const config: ToastConfig = { message: ({ isVisible, props }) => isVisible && <Bubble {...(props as Message)} /> };
+
+/** The host that mounted last shows the toasts, which is how they appear over an open sheet. */
+export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Toast
+      config={config}
+      position={position}
+      topOffset={top + space.lg}
+      bottomOffset={bottom + BOTTOM_CLEARANCE}
+      swipeable={false}
+    />
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bubble: {
+    width: '92%',
+    maxWidth: size.column - 2 * space.lg,
+    minHeight: size.touch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: radius.input,
+    backgroundColor: colors.toast,
+    boxShadow: `0 4px 12px ${colors.shadow}`,
+  },
+  text: { flex: 1, paddingHorizontal: space.lg, paddingVertical: space.md },
+  action: { minHeight: size.touch, maxWidth: '50%', justifyContent: 'center', paddingHorizontal: space.lg },
+}));

@@ -1,0 +1,12 @@
+import account from './account.json';
+import auth from './auth.json';
+import bills from './bills.json';
+import budgets from './budgets.json';
+import common from './common.json';
+import family from './family.json';
+import lists from './lists.json';
+import money from './money.json';
+import sync from './sync.json';
+import tasks from './tasks.json';
+
+export const en = { account, auth, bills, budgets, common, family, lists, money, sync, tasks };

@@ -1,0 +1,13 @@
+// Model-translated from the English.
+import account from './account.json';
+import auth from './auth.json';
+import bills from './bills.json';
+import budgets from './budgets.json';
+import common from './common.json';
+import family from './family.json';
+import lists from './lists.json';
+import money from './money.json';
+import sync from './sync.json';
+import tasks from './tasks.json';
+
+export const es = { account, auth, bills, budgets, common, family, lists, money, sync, tasks };

@@ -1,0 +1,29 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { enableScreens } from 'react-native-screens';
+
+import { SheetHost } from '@/components/sheets/SheetHost';
+import { ToastHost } from '@/components/toasts';
+import { useColors, useScheme } from '@/theme';
+
+import { linking } from './linking';
+import { RootStack } from './RootStack';
+import { navigationRef } from './routes';
+
+// In a browser this takes the tabs that are not shown out of the keyboard's reach.
+enableScreens();
+
+export function Navigation() {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: colors.page } }), [base, colors]);
+  return (
+    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
+      <RootStack />
+      <ToastHost />
+      <SheetHost />
+    </NavigationContainer>
+  );
+}

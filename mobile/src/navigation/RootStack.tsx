@@ -1,0 +1,39 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+
+import { useClientState } from '@/hooks/useClient';
+import { SettingsScreen } from '@/screens/account/SettingsScreen';
+import { FamilySetupScreen } from '@/screens/auth/FamilySetupScreen';
+import { SignInScreen } from '@/screens/auth/SignInScreen';
+import { BillEditorScreen } from '@/screens/bills/BillEditorScreen';
+import { BudgetEditorScreen } from '@/screens/budgets/BudgetEditorScreen';
+import { ListDetailScreen } from '@/screens/lists/ListDetailScreen';
+import { TaskEditorScreen } from '@/screens/tasks/TaskEditorScreen';
+
+import { HomeTabs } from './HomeTabs';
+import type { StackRoutes } from './routes';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+/** The phase decides which screens exist, so signing in, joining or being removed needs no navigating. */
+export function RootStack() {
+  const state = useClientState();
+  const place = state.phase === 'inFamily' ? state.replica.membershipId : state.phase;
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Group navigationKey={place}>
+        {state.phase === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
+        {state.phase === 'noFamily' && <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />}
+        {state.phase === 'inFamily' && (
+          <>
+            <Stack.Screen name="Home" component={HomeTabs} />
+            <Stack.Screen name="ListDetail" component={ListDetailScreen} />
+            <Stack.Screen name="TaskEditor" component={TaskEditorScreen} />
+            <Stack.Screen name="BillEditor" component={BillEditorScreen} />
+            <Stack.Screen name="BudgetEditor" component={BudgetEditorScreen} />
+          </>
+        )}
+        {state.phase !== 'signedOut' && <Stack.Screen name="Settings" component={SettingsScreen} />}
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,22 @@
+import type { LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
+
+import type { StackRoutes } from './routes';
+
+/** Each screen's address, so that a browser's Back button and a reload keep the user's place. */
+export const linking: LinkingOptions<StackRoutes> = {
+  prefixes: [createURL('/')],
+  config: {
+    initialRouteName: 'Home',
+    screens: {
+      SignIn: 'sign-in',
+      FamilySetup: 'setup',
+      Home: { screens: { Lists: 'lists', Tasks: 'tasks', Bills: 'bills', Budgets: 'budgets', Family: 'family' } },
+      ListDetail: 'lists/:listId',
+      TaskEditor: 'task/:taskId?',
+      BillEditor: 'bill/:billId?',
+      BudgetEditor: 'budget/:categoryId?',
+      Settings: 'settings',
+    },
+  },
+};

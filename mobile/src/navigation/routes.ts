@@ -1,0 +1,34 @@
+import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type TabRoutes = Record<'Lists' | 'Tasks' | 'Bills' | 'Budgets' | 'Family', undefined>;
+
+export type StackRoutes = {
+  SignIn: undefined;
+
+  FamilySetup: undefined;
+
+  Home: NavigatorScreenParams<TabRoutes> | undefined;
+
+  ListDetail: { listId: string };
+
+  TaskEditor: { taskId?: string } | undefined;
+
+  BillEditor: { billId?: string; month?: string } | undefined;
+
+  BudgetEditor: { categoryId?: string; month?: string } | undefined;
+
+  Settings: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;
+
+/** For navigating from a sheet or a toast, which stand outside the screens. */
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
+
+declare global {
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

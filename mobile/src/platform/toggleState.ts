@@ -1,0 +1,2 @@
+/** Tells a screen reader whether a button is the chosen one. */
+export const toggleState = (chosen: boolean | undefined): object => ({ 'aria-selected': chosen });

@@ -1,0 +1,9 @@
+import { useTranslation } from 'react-i18next';
+
+import { TabHeader } from '@/components/headers';
+import { Screen } from '@/components/Screen';
+
+export function BudgetsScreen() {
+  const { t } = useTranslation();
+  return <Screen header={<TabHeader title={t('common.tabs.Budgets')} />}>{null}</Screen>;
+}

@@ -1,0 +1,48 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { IconName } from '@/components/Icon';
+import { Pill, type Tone } from '@/components/Pill';
+import { Touchable } from '@/components/Touchable';
+import { useSyncStatus } from '@/hooks/useReplica';
+import { radius, size, themedStyles } from '@/theme';
+
+import { badgeOf, type BadgeState } from './badgeOf';
+import { openSyncSheet } from './SyncSheet';
+
+const LOOKS: Record<BadgeState, { tone: Tone; icon: IconName }> = {
+  synced: { tone: 'good', icon: 'check' },
+  connecting: { tone: 'neutral', icon: 'refresh-cw' },
+  pending: { tone: 'neutral', icon: 'refresh-cw' },
+  offline: { tone: 'warning', icon: 'cloud-off' },
+  offlinePending: { tone: 'warning', icon: 'cloud-off' },
+  error: { tone: 'bad', icon: 'alert-circle' },
+};
+
+/** Only the screen in front has a live badge, so an edit does not also redraw the ones behind it. */
+export function SyncBadge() {
+  const styles = useStyles();
+  return useIsFocused() ? <LiveBadge /> : <View style={styles.target} />;
+}
+
+function LiveBadge() {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const state = useSyncStatus(badgeOf);
+  const pending = useSyncStatus((status) => status.pending.length);
+  const toReview = useSyncStatus((status) => status.setbacks.length);
+  const label = t(`sync.badge.${state}`, { pending });
+  const name = toReview > 0 ? t('sync.badgeWithSetbacks', { state: label, count: toReview }) : t('sync.badgeName', { state: label });
+  return (
+    <Touchable aria-label={name} onPress={openSyncSheet} style={styles.target}>
+      <Pill testID="sync-badge" label={label} {...LOOKS[state]} />
+      {toReview > 0 && <View style={styles.dot} />}
+    </Touchable>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  target: { minHeight: size.touch, maxWidth: '60%', justifyContent: 'center' },
+  dot: { position: 'absolute', top: 5, right: 0, width: 11, height: 11, borderRadius: radius.pill, backgroundColor: colors.bad },
+}));

@@ -1,0 +1,88 @@
+import { dayOf } from '@family-organizer/household';
+import type { SyncStatus } from '@family-organizer/sync';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { confirm } from '@/components/sheets/ask';
+import { Sheet } from '@/components/sheets/Sheet';
+import { openSheet, useSheetStack } from '@/components/sheets/stack';
+import { Text } from '@/components/Text';
+import { showToast } from '@/components/toasts';
+import { useClient } from '@/hooks/useClient';
+import { useReplica, useSyncStatus } from '@/hooks/useReplica';
+import { useToday } from '@/hooks/useToday';
+import { formatDate, formatDay } from '@/i18n/formats';
+import { describeFailure } from '@/i18n/problems';
+
+import { SetbackList, WaitingList } from './changeLists';
+
+export function openSyncSheet() {
+  if (!useSheetStack.getState().some(({ content }) => content === syncSheet)) void openSheet(syncSheet);
+}
+
+function situationOf({ storageFailed, connection, pending, setbacks }: SyncStatus) {
+  if (storageFailed) return 'storageFailed';
+  if (connection !== 'online') return connection;
+  if (setbacks.length > 0) return 'setbacks';
+  return pending.length > 0 ? 'sending' : 'synced';
+}
+
+function SyncSheet() {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const situation = useSyncStatus(situationOf);
+  const today = useToday();
+  const [trying, setTrying] = useState(false);
+
+  async function tryNow() {
+    setTrying(true);
+    await replica.syncNow();
+    setTrying(false);
+  }
+
+  function lastSync() {
+    const instant = replica.lastSyncedAt();
+    if (instant === null) return t('sync.neverSynced');
+    const time = formatDate(new Date(instant), 'time');
+    const day = dayOf(instant);
+    return day === today ? t('sync.lastSyncedAt', { time }) : t('sync.lastSyncedOn', { day: formatDay(day, today), time });
+  }
+
+  return (
+    <Sheet
+      title={t(`sync.situations.${situation}.title`)}
+      footer={
+        <>
+          {situation === 'unknownMembership' && <LostFamilyActions />}
+          <Button kind="secondary" label={t('sync.tryNow')} busy={trying} onPress={tryNow} />
+        </>
+      }
+    >
+      <Text>
+        {t(`sync.situations.${situation}.message`)} {lastSync()}
+      </Text>
+      <SetbackList />
+      <WaitingList />
+    </Sheet>
+  );
+}
+
+const syncSheet = <SyncSheet />;
+
+function LostFamilyActions() {
+  const { t } = useTranslation();
+  const client = useClient();
+
+  async function startAgain() {
+    const label = t('sync.startAgain.label');
+    if (!(await confirm({ title: t('sync.startAgain.title'), message: t('sync.startAgain.message'), label }))) return;
+    await client.family.startAgain().catch((error: unknown) => showToast(describeFailure(error)));
+  }
+
+  return (
+    <>
+      <Button kind="danger" label={t('sync.startAgain.label')} onPress={startAgain} />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { updateRow } from '@family-organizer/household';
+import type { Client, Notice, Replica, Setback } from '@family-organizer/sync';
+import { t } from 'i18next';
+
+import { ask } from '@/components/sheets/ask';
+import { closeAllSheets } from '@/components/sheets/stack';
+import { hideToast, showNotice, showToast } from '@/components/toasts';
+
+import { describeCause, subjectOf } from './describeChange';
+import { openSyncSheet } from './SyncSheet';
+
+function announceSetbacks(setbacks: readonly Setback[], { rows, userId }: Replica) {
+  const [only] = setbacks;
+  const text =
+    only && setbacks.length === 1
+      ? t('sync.toasts.one', { subject: subjectOf(only.change, rows), cause: describeCause(only, rows, userId) })
+      : t('sync.toasts.many', { count: setbacks.length });
+  showToast(text, { label: t('sync.toasts.review'), onPress: openSyncSheet });
+}
+
+/** A question rather than a toast: one that was missed would leave no way back to what was added. */
+async function offerListBack(listId: string, replica: Replica) {
+  const list = replica.rows.get('shoppingLists', listId);
+  if (!list?.deletedAt) return;
+  const name = replica.rows.get('users', list.updatedBy ?? '')?.displayName ?? t('common.someone');
+  const restore = await ask({
+    title: t('sync.deletedList.title', { list: list.name }),
+    message: t('sync.deletedList.message', { name }),
+    choices: [{ answer: true, label: t('sync.deletedList.restore') }],
+    cancelLabel: t('sync.deletedList.leave'),
+  });
+  if (restore) replica.commit([updateRow('shoppingLists', listId, {})]);
+}
+
+function announce(notice: Notice, replica: Replica | null) {
+  switch (notice.kind) {
+    case 'removed': {
+      const { familyName: family, unsentActions: count } = notice;
+      return showNotice(count > 0 ? t('sync.toasts.removedUnsent', { family, count }) : t('sync.toasts.removed', { family }));
+    }
+    case 'storageFailed':
+      return showNotice(t('sync.toasts.storageFailed'));
+    case 'setbacks':
+      return replica && announceSetbacks(notice.setbacks, replica);
+    case 'addedToDeletedList':
+      return replica && offerListBack(notice.listId, replica);
+  }
+}
+
+/** Shows the engine's notices, and takes a family's sheets and toasts away with it. Returns how to stop. */
+export function announceNotices(client: Client): () => void {
+  const replicaOf = (state = client.state.getState()) => (state.phase === 'inFamily' ? state.replica : null);
+  const stops = [
+    client.state.subscribe((state, before) => {
+      if (state.phase === before.phase && replicaOf(state) === replicaOf(before)) return;
+      closeAllSheets();
+      hideToast();
+    }),
+    // A moment later, so that the change of state which comes with a notice cannot hide its toast.
+    client.onNotice((notice) => void setTimeout(() => announce(notice, replicaOf()))),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

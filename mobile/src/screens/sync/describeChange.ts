@@ -1,0 +1,71 @@
+import type { PushedRow, TaskStatus } from '@family-organizer/household';
+import type { PendingAction, PendingChange, Setback, ShownRows } from '@family-organizer/sync';
+import { t } from 'i18next';
+
+import { en } from '@/i18n/locales/en';
+
+export interface Description {
+  subject: string;
+  deed: string;
+}
+
+/** The row as it is shown, or as the change would have made it. */
+const fieldsOf = (change: PendingChange, rows: ShownRows): Record<string, unknown> => ({
+  ...rows.get(change.table, change.rowId),
+  ...change.payload,
+});
+
+export function subjectOf(change: PendingChange, rows: ShownRows): string {
+  const { name, title, billId, categoryId } = fieldsOf(change, rows);
+  const parent = rows.get('bills', String(billId)) ?? rows.get('budgetCategories', String(categoryId));
+  return String(name ?? title ?? parent?.name ?? t('sync.unnamed'));
+}
+
+const nameOf = (userId: unknown, rows: ShownRows) => rows.get('users', String(userId))?.displayName ?? t('common.someone');
+
+function deedOf(change: PendingChange, rows: ShownRows): string {
+  const { table, op, payload, creates } = change;
+  const list = rows.get('shoppingLists', String(fieldsOf(change, rows).listId))?.name ?? t('sync.unnamed');
+  if (table === 'billPayments') return t(op === 'delete' ? 'sync.deeds.unpaid' : 'sync.deeds.paid');
+  if (op === 'delete') return t(table === 'products' ? 'sync.deeds.forgotten' : table === 'expenses' ? 'sync.deeds.expenseDeleted' : 'sync.deeds.deleted');
+  if (table === 'products') return t('aisle' in payload ? 'sync.deeds.aisle' : 'sync.deeds.edited');
+  if (table === 'expenses') return t(creates ? 'sync.deeds.expenseAdded' : 'sync.deeds.expenseEdited');
+  if (creates) return table === 'listItems' ? t('sync.deeds.addedTo', { list }) : t('sync.deeds.created');
+  if ('bought' in payload) return t(payload.bought ? 'sync.deeds.bought' : 'sync.deeds.putBack');
+  if ('status' in payload) return t(`sync.deeds.status.${payload.status as TaskStatus}`);
+  if ('listId' in payload) return t('sync.deeds.movedTo', { list });
+  if ('name' in payload || 'title' in payload) return t('sync.deeds.renamed');
+  if ('quantity' in payload) return t('sync.deeds.quantity', { quantity: Number(payload.quantity) });
+  if ('note' in payload) return t('sync.deeds.note');
+  if (payload.assigneeId === null) return t('sync.deeds.unassigned');
+  if ('assigneeId' in payload) return t('sync.deeds.assigned', { name: nameOf(payload.assigneeId, rows) });
+  return t(Object.keys(payload).length === 0 ? 'sync.deeds.restored' : 'sync.deeds.edited');
+}
+
+export const describeChange = (change: PendingChange, rows: ShownRows): Description => ({
+  subject: subjectOf(change, rows),
+  deed: deedOf(change, rows),
+});
+
+/** An action reads as its first change, with a count of the others like it. */
+export function describeAction({ changes }: PendingAction, rows: ShownRows): Description {
+  const first = changes.find(({ quiet }) => !quiet) ?? (changes[0] as PendingChange);
+  const { subject, deed } = describeChange(first, rows);
+  const others = changes.filter(({ table, op, creates, quiet }) => !quiet && table === first.table && op === first.op && creates === first.creates).length - 1;
+  return { subject: others > 0 ? t('sync.andMore', { subject, count: others }) : subject, deed };
+}
+
+function describeWinner(winner: PushedRow, rows: ShownRows, userId: string): string {
+  const outcome = winner.deletedAt === null ? 'changed' : 'deleted';
+  if (winner.updatedBy === userId) return t(`sync.lostToMe.${outcome}`);
+  return t(`sync.lostTo.${outcome}`, { name: nameOf(winner.updatedBy, rows) });
+}
+
+const isKnownRefusal = (code: string): code is keyof typeof en.sync.refusals => code in en.sync.refusals;
+
+/** Why a change did not take effect. */
+export function describeCause(setback: Setback, rows: ShownRows, userId: string): string {
+  if (setback.kind === 'lost') return describeWinner(setback.winner, rows, userId);
+  const [code = ''] = setback.lastError.split(':');
+  return isKnownRefusal(code) ? t(`sync.refusals.${code}`) : t('sync.refused', { reason: setback.lastError });
+}

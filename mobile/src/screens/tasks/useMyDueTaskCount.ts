@@ -1,0 +1,1 @@
+export const useMyDueTaskCount = (): number => 0;

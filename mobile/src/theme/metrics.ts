@@ -1,0 +1,13 @@
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, huge: 32 } as const;
+
+export const radius = { input: 12, card: 18, sheet: 24, pill: 999 } as const;
+
+export const size = {
+  touch: 44,
+  input: 52,
+  fab: 56,
+  /** The centred column on a tablet or desktop. */
+  column: 640,
+  /** Room under a list's last row, so that the "+" never hides it. */
+  fabClearance: 96,
+} as const;

@@ -1,0 +1,26 @@
+import { createContext, use, type ReactNode } from 'react';
+import { StyleSheet, useColorScheme } from 'react-native';
+
+import { PALETTES, type Palette } from './palettes';
+
+export type Scheme = keyof typeof PALETTES;
+
+// One context, because useColorScheme in every row would add a listener for each.
+const SchemeContext = createContext<Scheme>('light');
+
+export function ThemeProvider({ children }: { children: ReactNode }) {
+  return <SchemeContext value={useColorScheme() === 'dark' ? 'dark' : 'light'}>{children}</SchemeContext>;
+}
+
+export const useScheme = () => use(SchemeContext);
+
+export const useColors = () => PALETTES[useScheme()];
+
+/** Makes a hook that gives these styles in the current theme. Each theme's sheet is built once. */
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Palette) => Styles) {
+  const sheets: Partial<Record<Scheme, Styles>> = {};
+  const sheetFor = (scheme: Scheme) => (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
+  return function useStyles(): Styles {
+    return sheetFor(useScheme());
+  };
+}
