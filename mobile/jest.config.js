@@ -6,7 +6,10 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
   resolver: '<rootDir>/src/testing/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  transformIgnorePatterns: ['/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|@shopify|uuid|uqr))', '/@react-native/babel-preset/'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(.*react-native|@?expo|@react-navigation|standard-navigation|@shopify|uuid|uqr))',
+    '/@react-native/babel-preset/',
+  ],
 });
 
 module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000 };

@@ -29,13 +29,17 @@ export function App({ client }: { client: Client }) {
           <StatusBar style="auto" />
           {state.phase === 'unreadable' ? (
             <Screen>
-              <Placard icon="alert-triangle" title={t(`common.unreadable.${state.reason}.title`)} hint={t(`common.unreadable.${state.reason}.hint`)} />
+              <Placard
+                icon="alert-triangle"
+                title={t(`common.unreadable.${state.reason}.title`)}
+                hint={t(`common.unreadable.${state.reason}.hint`)}
+              />
             </Screen>
           ) : (
             <ClientContext value={context}>
               <CrashGuard>
-<Navigation />
-</CrashGuard>
+                <Navigation />
+              </CrashGuard>
             </ClientContext>
           )}
         </ThemeProvider>

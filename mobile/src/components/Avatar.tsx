@@ -8,7 +8,10 @@ import { Text } from './Text';
 
 /** The first letters of the first and last names, or the first two of a single name. */
 function initialsOf(name: string): string {
-  const words = name.trim().split(/\s+/).map((word) => Array.from(word.normalize()));
+  const words = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word.normalize()));
   const letters = words.length > 1 ? [words[0]?.[0], words.at(-1)?.[0]] : (words[0]?.slice(0, 2) ?? []);
   return letters.join('').toUpperCase();
 }
@@ -26,7 +29,12 @@ export function Avatar({ user, size = 38 }: Props) {
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }, fill]}>
       {user ? (
-        <Text variant="pill" color="onAvatar" allowFontScaling={false} style={{ fontSize: Math.round(size * 0.36) }}>
+        <Text
+          variant="pill"
+          color="onAvatar"
+          allowFontScaling={false}
+          style={{ fontSize: Math.round(size * 0.36) }}
+        >
           {initialsOf(user.displayName)}
         </Text>
       ) : (

@@ -24,7 +24,17 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({ label, onPress, kind = 'primary', icon, compact, busy, disabled, name, style }: Props) {
+export function Button({
+  label,
+  onPress,
+  kind = 'primary',
+  icon,
+  compact,
+  busy,
+  disabled,
+  name,
+  style,
+}: Props) {
   const styles = useStyles();
   const colors = useColors();
   const ink = INKS[kind];
@@ -37,7 +47,11 @@ export function Button({ label, onPress, kind = 'primary', icon, compact, busy, 
       style={[styles.button, compact && styles.compact, styles[kind], style]}
       pressedStyle={kind === 'primary' ? styles.primaryPressed : undefined}
     >
-      {busy ? <ActivityIndicator color={colors[ink]} aria-hidden /> : icon && <Icon name={icon} size={18} color={ink} />}
+      {busy ? (
+        <ActivityIndicator color={colors[ink]} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} size={18} color={ink} />
+      )}
       <Text variant="button" color={ink} style={[styles.label, kind === 'link' && styles.linkLabel]}>
         {label}
       </Text>

@@ -5,13 +5,20 @@ import { radius, space, themedStyles } from '@/theme';
 /** With `flush`, rows reach its edges. */
 export function Card({ flush, style, ...props }: ViewProps & { flush?: boolean }) {
   const styles = useStyles();
-  return <View {...props} style={[styles.slice, styles.first, styles.last, !flush && styles.padded, style]} />;
+  return (
+    <View {...props} style={[styles.slice, styles.first, styles.last, !flush && styles.padded, style]} />
+  );
 }
 
 /** One row of a card. A long list draws its cards as slices, so that rows can be recycled. */
 export function CardSlice({ first, last, style, ...props }: ViewProps & { first: boolean; last: boolean }) {
   const styles = useStyles();
-  return <View {...props} style={[styles.slice, first ? styles.first : styles.ruled, last && styles.last, style]} />;
+  return (
+    <View
+      {...props}
+      style={[styles.slice, first ? styles.first : styles.ruled, last && styles.last, style]}
+    />
+  );
 }
 
 const useStyles = themedStyles((colors) => ({

@@ -40,7 +40,9 @@ export function EditorScreen({ title, onSave, onDelete, children }: Props) {
     <Screen
       header={
         <BackHeader title={title}>
-          {onDelete && <IconButton icon="trash-2" color="bad" label={t('common.delete')} onPress={onDelete} />}
+          {onDelete && (
+            <IconButton icon="trash-2" color="bad" label={t('common.delete')} onPress={onDelete} />
+          )}
         </BackHeader>
       }
       footer={<Button label={t('common.save')} onPress={onSave} style={styles.save} />}

@@ -16,7 +16,12 @@ interface Props {
 export function IconButton({ icon, label, onPress, color = 'brand', filled, disabled }: Props) {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} onPress={onPress} disabled={disabled} style={[styles.target, filled && styles.filled]}>
+    <Touchable
+      aria-label={label}
+      onPress={onPress}
+      disabled={disabled}
+      style={[styles.target, filled && styles.filled]}
+    >
       <Icon name={icon} size={22} color={filled ? 'onBrand' : color} />
     </Touchable>
   );

@@ -14,5 +14,10 @@ export function IconDisc({ icon, size = 44 }: { icon: IconName; size?: number })
 }
 
 const useStyles = themedStyles((colors) => ({
-  disc: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill, backgroundColor: colors.brandTint },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.pill,
+    backgroundColor: colors.brandTint,
+  },
 }));

@@ -5,9 +5,21 @@ import type { SelectProps } from './SelectField';
 type Look = Pick<PickerProps, 'style' | 'itemStyle' | 'dropdownIconColor'>;
 
 /** The platform's own picker: a dialog on Android, a wheel on iOS and a `select` in a browser. */
-export function OptionPicker<Value extends string>({ label, value, options, onChange, ...look }: SelectProps<Value> & Look) {
+export function OptionPicker<Value extends string>({
+  label,
+  value,
+  options,
+  onChange,
+  ...look
+}: SelectProps<Value> & Look) {
   return (
-    <Picker accessibilityLabel={label} prompt={label} selectedValue={value} onValueChange={(next) => onChange(next)} {...look}>
+    <Picker
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={value}
+      onValueChange={(next) => onChange(next)}
+      {...look}
+    >
       {options.map((option) => (
         <Picker.Item key={option.value} {...option} />
       ))}

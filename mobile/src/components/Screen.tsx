@@ -32,7 +32,11 @@ export function Screen({ header, footer, children }: Props) {
 export function Column({ grow, children }: { grow?: boolean; children: ReactNode }) {
   const styles = useStyles();
   const { left, right } = useSafeAreaInsets();
-  return <View style={[styles.column, grow && styles.grow, { paddingLeft: left, paddingRight: right }]}>{children}</View>;
+  return (
+    <View style={[styles.column, grow && styles.grow, { paddingLeft: left, paddingRight: right }]}>
+      {children}
+    </View>
+  );
 }
 
 /** Scrolling content with the page's margins, for forms and short pages. */

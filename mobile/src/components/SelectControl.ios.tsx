@@ -21,7 +21,13 @@ export function SelectControl<Value extends string>(props: SelectProps<Value>) {
   };
   return (
     <>
-      <Touchable aria-label={props.label} aria-valuetext={chosen} aria-expanded={open} onPress={toggle} style={[look.box, styles.field]}>
+      <Touchable
+        aria-label={props.label}
+        aria-valuetext={chosen}
+        aria-expanded={open}
+        onPress={toggle}
+        style={[look.box, styles.field]}
+      >
         <Text style={[look.text, styles.chosen]}>{chosen}</Text>
         <Icon name={open ? 'chevron-up' : 'chevron-down'} color="quiet" />
       </Touchable>

@@ -20,6 +20,18 @@ export function SelectControl<Value extends string>(props: SelectProps<Value>) {
 }
 
 const styles = StyleSheet.create({
-  select: { appearance: 'none', width: '100%', paddingRight: size.touch, textOverflow: 'ellipsis' } as TextStyle,
-  arrow: { position: 'absolute', top: 0, bottom: 0, right: space.md, justifyContent: 'center', pointerEvents: 'none' },
+  select: {
+    appearance: 'none',
+    width: '100%',
+    paddingRight: size.touch,
+    textOverflow: 'ellipsis',
+  } as TextStyle,
+  arrow: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    right: space.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
 });

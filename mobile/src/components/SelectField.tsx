@@ -8,7 +8,12 @@ export interface SelectProps<Value extends string> {
   onChange(value: Value): void;
 }
 
-export function SelectField<Value extends string>({ error, hint, style, ...select }: FieldProps & SelectProps<Value>) {
+export function SelectField<Value extends string>({
+  error,
+  hint,
+  style,
+  ...select
+}: FieldProps & SelectProps<Value>) {
   return (
     <FieldFrame label={select.label} error={error} hint={hint} style={style}>
       <SelectControl {...select} />

@@ -64,7 +64,8 @@ export function SwipeRow({ onPress, onEdit, onDelete, trailing, style, ...toucha
     return Gesture.Race(swipe, hold);
   }, [offset, startSwipe, edit, remove, settle]);
 
-  const act = ({ nativeEvent }: AccessibilityActionEvent) => (nativeEvent.actionName === 'delete' ? onDelete() : onEdit());
+  const act = ({ nativeEvent }: AccessibilityActionEvent) =>
+    nativeEvent.actionName === 'delete' ? onDelete() : onEdit();
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">

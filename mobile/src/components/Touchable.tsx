@@ -9,7 +9,13 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** Anything that can be tapped: it has a role, answers the keyboard and shows that it was pressed. */
-export function Touchable({ role = 'button', onPress, style, pressedStyle = styles.pressed, ...props }: TouchableProps) {
+export function Touchable({
+  role = 'button',
+  onPress,
+  style,
+  pressedStyle = styles.pressed,
+  ...props
+}: TouchableProps) {
   return (
     <Pressable
       role={role}

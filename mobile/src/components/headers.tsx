@@ -57,6 +57,12 @@ const useStyles = themedStyles((colors) => ({
     paddingBottom: space.sm,
   },
   raised: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.line },
-  backBar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingHorizontal: space.xs },
+  backBar: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingHorizontal: space.xs,
+  },
   title: { flex: 1 },
 }));

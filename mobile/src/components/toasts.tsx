@@ -27,7 +27,8 @@ export function showUndo(text: string, committed: Pick<Committed, 'undo'>) {
 }
 
 /** For news that takes a while to read, or that must not be missed. */
-export const showNotice = (text: string) => showToast(text, { label: t('common.ok'), onPress: hideToast }, 20_000);
+export const showNotice = (text: string) =>
+  showToast(text, { label: t('common.ok'), onPress: hideToast }, 20_000);
 
 export const hideToast = () => Toast.hide();
 
@@ -53,7 +54,9 @@ function Bubble({ text, action }: Message) {
   );
 }
 
-const config: ToastConfig = { message: ({ isVisible, props }) => isVisible && <Bubble {...(props as Message)} /> };
+const config: ToastConfig = {
+  message: ({ isVisible, props }) => isVisible && <Bubble {...(props as Message)} />,
+};
 
 /** The host that mounted last shows the toasts, which is how they appear over an open sheet. */
 export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {

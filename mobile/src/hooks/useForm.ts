@@ -39,7 +39,11 @@ export function useForm<Values extends object>(initial: Values) {
    * Gives the parsed input, or shows each problem beside the field of the same name and gives undefined.
    * `found` holds problems that the caller met while reading the draft; they come first.
    */
-  function check<Schema extends z.ZodType>(schema: Schema, input: unknown = values, found: Errors<Values> = {}) {
+  function check<Schema extends z.ZodType>(
+    schema: Schema,
+    input: unknown = values,
+    found: Errors<Values> = {},
+  ) {
     const result = schema.safeParse(input);
     const problems = { ...found };
     for (const issue of result.error?.issues ?? []) {
@@ -51,7 +55,10 @@ export function useForm<Values extends object>(initial: Values) {
   }
 
   /** Runs a call to the server, one at a time. A refusal shows beside the field that `fieldOf` names for it. */
-  async function send(call: () => Promise<unknown>, fieldOf: Partial<Record<FailureCode, keyof Values>> = {}) {
+  async function send(
+    call: () => Promise<unknown>,
+    fieldOf: Partial<Record<FailureCode, keyof Values>> = {},
+  ) {
     if (sending.current) return false;
     sending.current = true;
     setBusy(true);

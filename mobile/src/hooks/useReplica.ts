@@ -10,4 +10,5 @@ export function useReplica(): Replica {
   return state.replica;
 }
 
-export const useSyncStatus = <Part>(select: (status: SyncStatus) => Part) => useStore(useReplica().status, select);
+export const useSyncStatus = <Part>(select: (status: SyncStatus) => Part) =>
+  useStore(useReplica().status, select);

@@ -18,5 +18,8 @@ export function describeIssue(issue: z.core.$ZodIssue): string {
 /** Why a call to the server failed, in the user's language. */
 export function describeFailure(error: unknown): string {
   if (!(error instanceof RequestError)) console.error(error);
-  return t(`common.failures.${error instanceof RequestError ? error.code : 'unexpected'}`, t('common.failures.server_error'));
+  return t(
+    `common.failures.${error instanceof RequestError ? error.code : 'unexpected'}`,
+    t('common.failures.server_error'),
+  );
 }

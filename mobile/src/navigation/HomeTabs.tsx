@@ -15,7 +15,11 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 export function HomeTabs() {
   useOfflineStartNotice();
   return (
-    <Tabs.Navigator backBehavior="history" screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
+    <Tabs.Navigator
+      backBehavior="history"
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => <TabBar {...props} />}
+    >
       <Tabs.Screen name="Lists" component={ListsScreen} />
       <Tabs.Screen name="Tasks" component={TasksScreen} />
       <Tabs.Screen name="Bills" component={BillsScreen} />

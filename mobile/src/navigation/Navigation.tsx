@@ -18,9 +18,17 @@ export function Navigation() {
   const { t } = useTranslation();
   const colors = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  const theme = useMemo(() => ({ ...base, colors: { ...base.colors, background: colors.page } }), [base, colors]);
+  const theme = useMemo(
+    () => ({ ...base, colors: { ...base.colors, background: colors.page } }),
+    [base, colors],
+  );
   return (
-    <NavigationContainer ref={navigationRef} linking={linking} theme={theme} documentTitle={{ formatter: () => t('common.appName') }}>
+    <NavigationContainer
+      ref={navigationRef}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ formatter: () => t('common.appName') }}
+    >
       <RootStack />
       <ToastHost />
       <SheetHost />

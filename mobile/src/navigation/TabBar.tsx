@@ -24,7 +24,10 @@ const ICONS: Record<TabName, IconName> = {
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
-  const counts: Partial<Record<TabName, number>> = { Tasks: useMyDueTaskCount(), Bills: useUrgentBillCount() };
+  const counts: Partial<Record<TabName, number>> = {
+    Tasks: useMyDueTaskCount(),
+    Bills: useUrgentBillCount(),
+  };
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Column>
@@ -44,7 +47,17 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-function Tab({ name, selected, count, onPress }: { name: TabName; selected: boolean; count: number; onPress(): void }) {
+function Tab({
+  name,
+  selected,
+  count,
+  onPress,
+}: {
+  name: TabName;
+  selected: boolean;
+  count: number;
+  onPress(): void;
+}) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`common.tabs.${name}`);

@@ -11,7 +11,9 @@ export const linking: LinkingOptions<StackRoutes> = {
     screens: {
       SignIn: 'sign-in',
       FamilySetup: 'setup',
-      Home: { screens: { Lists: 'lists', Tasks: 'tasks', Bills: 'bills', Budgets: 'budgets', Family: 'family' } },
+      Home: {
+        screens: { Lists: 'lists', Tasks: 'tasks', Bills: 'bills', Budgets: 'budgets', Family: 'family' },
+      },
       ListDetail: 'lists/:listId',
       TaskEditor: 'task/:taskId?',
       BillEditor: 'bill/:billId?',

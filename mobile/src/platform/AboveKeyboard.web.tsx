@@ -17,5 +17,7 @@ function coveredHeight() {
 
 export function AboveKeyboard({ bottomInset, style, ...props }: AboveKeyboardProps) {
   const covered = useSyncExternalStore(watchViewport, coveredHeight);
-  return <View {...props} style={[style, covered > bottomInset && { paddingBottom: covered - bottomInset }]} />;
+  return (
+    <View {...props} style={[style, covered > bottomInset && { paddingBottom: covered - bottomInset }]} />
+  );
 }

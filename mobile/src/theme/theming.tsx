@@ -17,7 +17,9 @@ export const useScheme = () => use(SchemeContext);
 export const useColors = () => PALETTES[useScheme()];
 
 /** Makes a hook that gives these styles in the current theme. Each theme's sheet is built once. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(build: (colors: Palette) => Styles) {
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  build: (colors: Palette) => Styles,
+) {
   const sheets: Partial<Record<Scheme, Styles>> = {};
   const sheetFor = (scheme: Scheme) => (sheets[scheme] ??= StyleSheet.create(build(PALETTES[scheme])));
   return function useStyles(): Styles {

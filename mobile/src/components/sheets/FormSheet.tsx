@@ -28,7 +28,12 @@ export function FormSheet({ title, form, onSubmit, submitLabel, submitKind, chil
       footer={
         <>
           <ErrorText message={form.error} />
-          <Button label={submitLabel ?? t('common.save')} kind={submitKind} busy={form.busy} onPress={onSubmit} />
+          <Button
+            label={submitLabel ?? t('common.save')}
+            kind={submitKind}
+            busy={form.busy}
+            onPress={onSubmit}
+          />
         </>
       }
     >

@@ -45,7 +45,11 @@ export function Sheet({ title, footer, flush, mayDismiss, children }: SheetProps
         </Text>
         <IconButton icon="x" color="quiet" label={t('common.close')} onPress={dismiss} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" style={styles.scroller} contentContainerStyle={flush ? styles.flush : styles.body}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={flush ? styles.flush : styles.body}
+      >
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}

@@ -18,11 +18,30 @@ export function SheetHost() {
   if (!top) return null;
   const dismiss = () => top.dismiss.current();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={t('common.dialog')} onRequestClose={dismiss}>
-      <AboveKeyboard style={[styles.stage, { paddingTop: insets.top + space.xxl }]} bottomInset={insets.bottom}>
-        <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={dismiss} style={StyleSheet.absoluteFill} />
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={t('common.dialog')}
+      onRequestClose={dismiss}
+    >
+      <AboveKeyboard
+        style={[styles.stage, { paddingTop: insets.top + space.xxl }]}
+        bottomInset={insets.bottom}
+      >
+        <Pressable
+          aria-hidden
+          focusable={false}
+          tabIndex={-1}
+          onPress={dismiss}
+          style={StyleSheet.absoluteFill}
+        />
         {stack.map((sheet) => (
-          <View key={sheet.key} onAccessibilityEscape={dismiss} style={[styles.slot, sheet !== top && styles.covered]}>
+          <View
+            key={sheet.key}
+            onAccessibilityEscape={dismiss}
+            style={[styles.slot, sheet !== top && styles.covered]}
+          >
             <SheetContext value={sheet}>{sheet.content}</SheetContext>
           </View>
         ))}

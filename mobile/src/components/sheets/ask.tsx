@@ -14,7 +14,13 @@ interface Question<Answer> {
   cancelLabel?: string;
 }
 
-function QuestionSheet<Answer>({ title, message, choices, cancelLabel, onAnswer }: Question<Answer> & { onAnswer(answer: Answer): void }) {
+function QuestionSheet<Answer>({
+  title,
+  message,
+  choices,
+  cancelLabel,
+  onAnswer,
+}: Question<Answer> & { onAnswer(answer: Answer): void }) {
   const close = useCloseSheet();
   const buttons = choices.map(({ answer, label, kind }) => (
     <Button

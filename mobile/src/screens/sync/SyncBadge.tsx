@@ -33,7 +33,10 @@ function LiveBadge() {
   const pending = useSyncStatus((status) => status.pending.length);
   const toReview = useSyncStatus((status) => status.setbacks.length);
   const label = t(`sync.badge.${state}`, { pending });
-  const name = toReview > 0 ? t('sync.badgeWithSetbacks', { state: label, count: toReview }) : t('sync.badgeName', { state: label });
+  const name =
+    toReview > 0
+      ? t('sync.badgeWithSetbacks', { state: label, count: toReview })
+      : t('sync.badgeName', { state: label });
   return (
     <Touchable aria-label={name} onPress={openSyncSheet} style={styles.target}>
       <Pill testID="sync-badge" label={label} {...LOOKS[state]} />
@@ -44,5 +47,13 @@ function LiveBadge() {
 
 const useStyles = themedStyles((colors) => ({
   target: { minHeight: size.touch, maxWidth: '60%', justifyContent: 'center' },
-  dot: { position: 'absolute', top: 5, right: 0, width: 11, height: 11, borderRadius: radius.pill, backgroundColor: colors.bad },
+  dot: {
+    position: 'absolute',
+    top: 5,
+    right: 0,
+    width: 11,
+    height: 11,
+    borderRadius: radius.pill,
+    backgroundColor: colors.bad,
+  },
 }));

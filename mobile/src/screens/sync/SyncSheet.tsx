@@ -46,7 +46,9 @@ function SyncSheet() {
     if (instant === null) return t('sync.neverSynced');
     const time = formatDate(new Date(instant), 'time');
     const day = dayOf(instant);
-    return day === today ? t('sync.lastSyncedAt', { time }) : t('sync.lastSyncedOn', { day: formatDay(day, today), time });
+    return day === today
+      ? t('sync.lastSyncedAt', { time })
+      : t('sync.lastSyncedOn', { day: formatDay(day, today), time });
   }
 
   return (
@@ -76,7 +78,8 @@ function LostFamilyActions() {
 
   async function startAgain() {
     const label = t('sync.startAgain.label');
-    if (!(await confirm({ title: t('sync.startAgain.title'), message: t('sync.startAgain.message'), label }))) return;
+    if (!(await confirm({ title: t('sync.startAgain.title'), message: t('sync.startAgain.message'), label })))
+      return;
     await client.family.startAgain().catch((error: unknown) => showToast(describeFailure(error)));
   }
 

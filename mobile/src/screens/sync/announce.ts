@@ -13,7 +13,10 @@ function announceSetbacks(setbacks: readonly Setback[], { rows, userId }: Replic
   const [only] = setbacks;
   const text =
     only && setbacks.length === 1
-      ? t('sync.toasts.one', { subject: subjectOf(only.change, rows), cause: describeCause(only, rows, userId) })
+      ? t('sync.toasts.one', {
+          subject: subjectOf(only.change, rows),
+          cause: describeCause(only, rows, userId),
+        })
       : t('sync.toasts.many', { count: setbacks.length });
   showToast(text, { label: t('sync.toasts.review'), onPress: openSyncSheet });
 }
@@ -36,7 +39,9 @@ function announce(notice: Notice, replica: Replica | null) {
   switch (notice.kind) {
     case 'removed': {
       const { familyName: family, unsentActions: count } = notice;
-      return showNotice(count > 0 ? t('sync.toasts.removedUnsent', { family, count }) : t('sync.toasts.removed', { family }));
+      return showNotice(
+        count > 0 ? t('sync.toasts.removedUnsent', { family, count }) : t('sync.toasts.removed', { family }),
+      );
     }
     case 'storageFailed':
       return showNotice(t('sync.toasts.storageFailed'));

@@ -54,7 +54,12 @@ function SetbackEntry({ setback }: { setback: Setback }) {
       </Text>
       <View style={styles.actions}>
         <Button compact label={t(`sync.${kind}.reapply`)} onPress={() => replica.reapply([change.id])} />
-        <Button compact kind="secondary" label={t(`sync.${kind}.drop`)} onPress={() => replica.dismiss([change.id])} />
+        <Button
+          compact
+          kind="secondary"
+          label={t(`sync.${kind}.drop`)}
+          onPress={() => replica.dismiss([change.id])}
+        />
       </View>
     </Entry>
   );
@@ -70,12 +75,20 @@ function Group({ title, count, children }: { title: string; count: number; child
         {title}
       </Text>
       <View style={styles.entries}>{children}</View>
-      {count > MOST_SHOWN && <Text variant="caption">{t('sync.notListed', { count: count - MOST_SHOWN })}</Text>}
+      {count > MOST_SHOWN && (
+        <Text variant="caption">{t('sync.notListed', { count: count - MOST_SHOWN })}</Text>
+      )}
     </View>
   );
 }
 
-function Entry({ icon, color, subject, deed, children }: Description & { icon: IconName; color: ColorName; children?: ReactNode }) {
+function Entry({
+  icon,
+  color,
+  subject,
+  deed,
+  children,
+}: Description & { icon: IconName; color: ColorName; children?: ReactNode }) {
   const styles = useStyles();
   return (
     <View style={styles.entry}>

@@ -21,13 +21,21 @@ export function subjectOf(change: PendingChange, rows: ShownRows): string {
   return String(name ?? title ?? parent?.name ?? t('sync.unnamed'));
 }
 
-const nameOf = (userId: unknown, rows: ShownRows) => rows.get('users', String(userId))?.displayName ?? t('common.someone');
+const nameOf = (userId: unknown, rows: ShownRows) =>
+  rows.get('users', String(userId))?.displayName ?? t('common.someone');
 
 function deedOf(change: PendingChange, rows: ShownRows): string {
   const { table, op, payload, creates } = change;
   const list = rows.get('shoppingLists', String(fieldsOf(change, rows).listId))?.name ?? t('sync.unnamed');
   if (table === 'billPayments') return t(op === 'delete' ? 'sync.deeds.unpaid' : 'sync.deeds.paid');
-  if (op === 'delete') return t(table === 'products' ? 'sync.deeds.forgotten' : table === 'expenses' ? 'sync.deeds.expenseDeleted' : 'sync.deeds.deleted');
+  if (op === 'delete')
+    return t(
+      table === 'products'
+        ? 'sync.deeds.forgotten'
+        : table === 'expenses'
+          ? 'sync.deeds.expenseDeleted'
+          : 'sync.deeds.deleted',
+    );
   if (table === 'products') return t('aisle' in payload ? 'sync.deeds.aisle' : 'sync.deeds.edited');
   if (table === 'expenses') return t(creates ? 'sync.deeds.expenseAdded' : 'sync.deeds.expenseEdited');
   if (creates) return table === 'listItems' ? t('sync.deeds.addedTo', { list }) : t('sync.deeds.created');
@@ -51,7 +59,11 @@ export const describeChange = (change: PendingChange, rows: ShownRows): Descript
 export function describeAction({ changes }: PendingAction, rows: ShownRows): Description {
   const first = changes.find(({ quiet }) => !quiet) ?? (changes[0] as PendingChange);
   const { subject, deed } = describeChange(first, rows);
-  const others = changes.filter(({ table, op, creates, quiet }) => !quiet && table === first.table && op === first.op && creates === first.creates).length - 1;
+  const others =
+    changes.filter(
+      ({ table, op, creates, quiet }) =>
+        !quiet && table === first.table && op === first.op && creates === first.creates,
+    ).length - 1;
   return { subject: others > 0 ? t('sync.andMore', { subject, count: others }) : subject, deed };
 }
 
