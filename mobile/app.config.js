@@ -1,6 +1,8 @@
 const { version } = require('./package.json');
 
-const APP_ID = process.env.APP_ID ?? 'org.familyorganizer.app';
+// Whoever signs a build needs an identifier of their own.
+const APP_ID = process.env.APP_ID || 'org.familyorganizer.app';
+const BRAND = '#006e94';
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -10,7 +12,42 @@ module.exports = {
   version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true, usesAppleSignIn: true },
-  android: { package: APP_ID, allowBackup: false },
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    usesAppleSignIn: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+  },
+  android: {
+    package: APP_ID,
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: BRAND,
+    },
+    // Expo's template asks for these.
+    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
+      (name) => `android.permission.${name}`,
+    ),
+  },
   web: { output: 'single' },
+  plugins: [
+    'expo-apple-authentication',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#edf7fb',
+        dark: { backgroundColor: '#0c181d' },
+      },
+    ],
+    // Android's policy cannot name a range of addresses, so the app itself refuses plain http outside the home.
+    ['expo-build-properties', { android: { usesCleartextTraffic: true } }],
+    './plugins/withDeviceStorage',
+  ],
 };

@@ -1,4 +1,5 @@
 import { main } from './lib/commands.js';
+import { installPackages } from './lib/install.js';
 import { buildWeb } from './lib/webBuild.js';
 
-await main(buildWeb);
+await main(() => installPackages().then(buildWeb));

@@ -28,20 +28,25 @@ const children = new Set();
 process.on('exit', () => children.forEach((child) => child.kill()));
 
 /**
- * Runs a program to its end. A signal to this process reaches it too. What it prints goes to stderr unless
- * `stdio` says otherwise, which leaves stdout to the command that was asked for.
+ * Runs a program to its end. A signal to this process ends both. What it prints goes to stderr unless `stdio`
+ * says otherwise, which leaves stdout to the command that was asked for.
  * @param {string} program
  * @param {string[]} args
  * @param {SpawnOptions} [options]
  */
 export async function run(program, args, options) {
   const child = spawn(program, args, { cwd: inRepo(), stdio: ['ignore', 2, 2], ...options });
+  let interrupted = false;
   /** @param {NodeJS.Signals} signal */
-  const forward = (signal) => child.kill(signal);
+  const forward = (signal) => {
+    interrupted = true;
+    child.kill(signal);
+  };
   children.add(child);
   process.on('SIGINT', forward).on('SIGTERM', forward);
   try {
     const [code, signal] = await once(child, 'close');
+    if (interrupted) process.exit(code ?? 1);
     const command = [program, ...args].join(' ');
     if (code !== 0) throw new StepFailed(`This ended with ${signal ?? `code ${code}`}: ${command}`);
   } finally {
@@ -78,4 +83,14 @@ export function runExpo(args, options) {
     ...options?.env,
   };
   return runTool('expo', args, { cwd: inRepo('mobile'), ...options, env });
+}
+
+/**
+ * @param {string[]} args
+ * @param {SpawnOptions} [options]
+ */
+export function runNpm(args, options) {
+  // Inside an npm script this names npm's own file, which runs without a shell on Windows too.
+  const npm = process.env.npm_execpath;
+  return npm ? run(process.execPath, [npm, ...args], options) : run('npm', args, options);
 }

@@ -1,0 +1,17 @@
+import { relative } from 'node:path';
+
+import { main } from './lib/commands.js';
+import { installPackages } from './lib/install.js';
+import { inRepo } from './lib/paths.js';
+import { buildServer } from './lib/serverBuild.js';
+import { buildWeb } from './lib/webBuild.js';
+
+// npm runs `prepare` to make a package, from a checkout or for a git URL, and after every install in a
+// checkout. The last needs no build.
+const { npm_command: command = '', npm_config_local_prefix: project = '' } = process.env;
+const isInstallInCheckout = !['pack', 'publish'].includes(command) && relative(project, inRepo()) === '';
+
+if (!isInstallInCheckout) {
+  delete process.env.QUICK_BUILD;
+  await main(() => installPackages().then(() => Promise.all([buildServer(), buildWeb()])));
+}

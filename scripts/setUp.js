@@ -1,0 +1,4 @@
+import { main } from './lib/commands.js';
+import { setUp } from './lib/setUp.js';
+
+await main(setUp);

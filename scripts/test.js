@@ -1,0 +1,37 @@
+import { ensureChromium } from './lib/chromium.js';
+import { main, runTool, StepFailed } from './lib/commands.js';
+import { inRepo } from './lib/paths.js';
+import { setUp } from './lib/setUp.js';
+
+/** @type {import('node:child_process').SpawnOptions} */
+const options = { stdio: 'inherit', env: { ...process.env, NODE_ENV: undefined } };
+
+/** @type {Record<string, (args: string[]) => Promise<void>>} */
+const SUITES = {
+  unit: (args) => runTool('vitest', ['run', '--maxWorkers=2', ...args], options),
+  screens: (args) => runTool('jest', ['--maxWorkers=2', ...args], { ...options, cwd: inRepo('mobile') }),
+  async browser(args) {
+    await ensureChromium();
+    await runTool('@playwright/test', ['test', ...args], options);
+  },
+};
+
+await main(async () => {
+  const [wanted, ...args] = process.argv.slice(2);
+  const suites = Object.entries(SUITES).filter(([name]) => !wanted || name === wanted);
+  if (suites.length === 0) throw new StepFailed(`Usage: npm test -- [${Object.keys(SUITES).join('|')}] [file]`);
+
+  await setUp({ web: !wanted });
+  const failed = [];
+  for (const [name, runSuite] of suites) {
+    console.error(`\nRunning the ${name} tests`);
+    try {
+      await runSuite(args);
+    } catch (error) {
+      if (!(error instanceof StepFailed)) throw error;
+      console.error(error.message);
+      failed.push(name);
+    }
+  }
+  if (failed.length > 0) throw new StepFailed(`These tests failed: ${failed.join(', ')}.`);
+});
