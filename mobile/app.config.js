@@ -29,9 +29,12 @@ module.exports = {
       backgroundColor: BRAND,
     },
     // Expo's template asks for these.
-    blockedPermissions: ['READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE', 'SYSTEM_ALERT_WINDOW', 'VIBRATE'].map(
-      (name) => `android.permission.${name}`,
-    ),
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'VIBRATE',
+    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single' },
   plugins: [

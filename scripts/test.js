@@ -19,7 +19,8 @@ const SUITES = {
 await main(async () => {
   const [wanted, ...args] = process.argv.slice(2);
   const suites = Object.entries(SUITES).filter(([name]) => !wanted || name === wanted);
-  if (suites.length === 0) throw new StepFailed(`Usage: npm test -- [${Object.keys(SUITES).join('|')}] [file]`);
+  if (suites.length === 0)
+    throw new StepFailed(`Usage: npm test -- [${Object.keys(SUITES).join('|')}] [file]`);
 
   await setUp({ web: !wanted });
   const failed = [];

@@ -1,11 +1,21 @@
 const { mkdir, writeFile } = require('node:fs/promises');
 const { join } = require('node:path');
-const { AndroidConfig, withAndroidManifest, withDangerousMod, withGradleProperties, withPlugins } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withGradleProperties,
+  withPlugins,
+} = require('expo/config-plugins');
 
 /** AsyncStorage stops at 6 MB on Android, which is fewer than 20,000 items. */
 const withRoomForLargeFamilies = (config) =>
   withGradleProperties(config, (mod) => {
-    AndroidConfig.BuildProperties.updateAndroidBuildProperty(mod.modResults, 'AsyncStorage_db_size_in_MB', '512');
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      mod.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '512',
+    );
     return mod;
   });
 
@@ -36,4 +46,5 @@ const withRulesInManifest = (config) =>
   });
 
 /** Gives the local store room on Android, and keeps it and its tokens on the one phone. */
-module.exports = (config) => withPlugins(config, [withRoomForLargeFamilies, withRulesFile, withRulesInManifest]);
+module.exports = (config) =>
+  withPlugins(config, [withRoomForLargeFamilies, withRulesFile, withRulesInManifest]);

@@ -32,7 +32,10 @@ function checkIos() {
   assert.match(info, /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>familyorganizer</);
   assert.match(info, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   assert.match(info, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
-  assert.match(read('ios/FamilyOrganizer/FamilyOrganizer.entitlements'), /com\.apple\.developer\.applesignin/);
+  assert.match(
+    read('ios/FamilyOrganizer/FamilyOrganizer.entitlements'),
+    /com\.apple\.developer\.applesignin/,
+  );
   assert.match(read('ios/FamilyOrganizer/Images.xcassets/AppIcon.appiconset/Contents.json'), /\.png"/);
   assert.match(read('ios/FamilyOrganizer/SplashScreen.storyboard'), /SplashScreenLogo/);
 }

@@ -6,7 +6,12 @@ export async function addTasks(ana: Member, { ben, mia, leo }: Record<'ben' | 'm
   const now = new Date();
   const inDays = (days: number) => addDays(dayOf(now), days);
   await ana.addAll('tasks', [
-    { title: 'Call the plumber', description: 'The kitchen tap drips.', assigneeId: ben, dueDate: inDays(-1) },
+    {
+      title: 'Call the plumber',
+      description: 'The kitchen tap drips.',
+      assigneeId: ben,
+      dueDate: inDays(-1),
+    },
     {
       title: 'Take out the bins',
       assigneeId: mia,
@@ -15,7 +20,12 @@ export async function addTasks(ana: Member, { ben, mia, leo }: Record<'ben' | 'm
       repeat: { every: 1, unit: 'week', from: 'due' },
       rotation: [mia, leo],
     },
-    { title: 'Feed the cat', assigneeId: leo, dueDate: inDays(0), repeat: { every: 1, unit: 'day', from: 'due' } },
+    {
+      title: 'Feed the cat',
+      assigneeId: leo,
+      dueDate: inDays(0),
+      repeat: { every: 1, unit: 'day', from: 'due' },
+    },
     { title: 'Book the dentist', assigneeId: ana.id, dueDate: inDays(9) },
     { title: 'Clear the garage' },
     {

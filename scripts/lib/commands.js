@@ -77,7 +77,7 @@ export function runExpo(args, options) {
     ...process.env,
     NODE_ENV: undefined,
     EXPO_PUBLIC_SERVER_URL: undefined,
-    EXPO_OFFLINE: '1',
+    EXPO_OFFLINE: process.env.EXPO_OFFLINE ?? '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_NO_DOTENV: '1',
     ...options?.env,
