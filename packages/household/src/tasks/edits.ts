@@ -20,6 +20,9 @@ const UNTOUCHED = { untouched: true, status: 'todo' } as const;
 
 const isUntouched = (task: Task) => task.untouched && task.status === 'todo';
 
+/** A series ends before its next date would need a fifth digit. */
+const repeatOf = ({ repeat, dueDate }: Task) => (dueDate !== null && dueDate >= '9900' ? null : repeat);
+
 export const nextTaskId = (taskId: string) => deriveId(taskId, 'next');
 
 export function statusAfter(status: TaskStatus): TaskStatus {
@@ -38,7 +41,8 @@ export function deleteTask(task: Task): Edit[] {
 
 /** The task that completing this one makes. Its id is the same on every device, so there is only ever one. */
 function makeNext(task: Task, completedAt: string, context: TaskContext): Edit[] {
-  if (!task.repeat) return [];
+  const repeat = repeatOf(task);
+  if (!repeat) return [];
   const id = nextTaskId(task.id);
   const known = context.find(id);
   // Deleting a finished turn only tidies up: the series has already gone on from it.
@@ -49,7 +53,7 @@ function makeNext(task: Task, completedAt: string, context: TaskContext): Edit[]
     description: task.description,
     status: 'todo',
     untouched: true,
-    ...nextSchedule(task.repeat, task.dueDate, dayOf(completedAt)),
+    ...nextSchedule(repeat, task.dueDate, dayOf(completedAt)),
     ...nextTurn(task, context.isMember),
   });
   // A member who has seen the next task deleted and completes this one again does want another.
@@ -96,9 +100,10 @@ export function resumeSeries(task: Task, context: TaskContext): Edit[] {
 
 /** Where skipping would move an open chore, or null for a task that has no turn to skip. */
 export function turnAfterSkip(task: Task, context: TaskContext): (Schedule & Turn) | null {
-  if (!task.repeat || task.status === 'done') return null;
+  const repeat = repeatOf(task);
+  if (!repeat || task.status === 'done') return null;
   return {
-    ...scheduleAfterSkip(task.repeat, task.dueDate, dayOf(context.actor.now)),
+    ...scheduleAfterSkip(repeat, task.dueDate, dayOf(context.actor.now)),
     ...nextTurn(task, context.isMember),
   };
 }

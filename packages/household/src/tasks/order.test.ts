@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import { afterEach, expect, it, vi } from 'vitest';
+
+import { dayOf } from '../calendar';
+import { repeatRule } from '../rows/tasks';
+import { compareTasks, countDue, countFinishedThisWeek, sectionOf } from './order';
+import { nextSchedule } from './recurrence';
+import { SEEDED } from './testing';
+
+const SECTIONS = ['overdue', 'today', 'later', 'completed'];
+const day = fc.integer({ min: 10, max: 19 }).map((number) => `2027-01-${number}`);
+const anyTask = fc
+  .record({ status: fc.constantFrom('todo', 'in_progress', 'done'), dueDate: fc.option(day), on: day })
+  .map(({ on, ...task }) => ({ ...task, completedAt: task.status === 'done' ? `${on}T12:00:00.000Z` : null }));
+
+afterEach(() => vi.unstubAllEnvs());
+
+it('sorts tasks into runs of Overdue, Today, Later and Completed on any day, and counts the due ones', () => {
+  fc.assert(
+    fc.property(fc.array(anyTask, { maxLength: 30 }), day, (tasks, today) => {
+      const sorted = [...tasks].sort(compareTasks);
+      const places = sorted.map((task) => SECTIONS.indexOf(sectionOf(task, today)));
+      expect(places).toEqual([...places].sort());
+      expect(countDue(sorted, today)).toBe(places.filter((place) => place < 2).length);
+    }),
+    SEEDED,
+  );
+});
+
+it('puts tasks without a date after the dated ones', () => {
+  const [undated, dated] = [null, '9999-12-31'].map((dueDate) => ({ status: 'todo', dueDate }));
+  expect([undated, dated].sort(compareTasks)).toEqual([dated, undated]);
+});
+
+it.each([
+  ['Europe/Madrid', '2027-03-28', '2027-03-28T22:00:00Z', '2027-03-29'],
+  ['Europe/Madrid', '2027-10-31', '2027-10-31T23:00:00Z', '2027-11-01'],
+  ['America/Los_Angeles', '2027-03-14', '2027-03-15T07:00:00Z', '2027-03-15'],
+  ['America/Santiago', '2027-09-05', '2027-09-06T03:00:00Z', '2027-09-06'],
+])('in %s, a daily chore due as the clocks change on %s is overdue from local midnight', (zone, ...dates) => {
+  vi.stubEnv('TZ', zone);
+  const [dueDate, midnight, dayAfter] = dates;
+  const lastMoment = dayOf(new Date(Date.parse(midnight) - 1));
+  const daily = repeatRule.parse({ every: 1, unit: 'day', from: 'due' });
+
+  expect(sectionOf({ status: 'todo', dueDate }, lastMoment)).toBe('today');
+  expect(sectionOf({ status: 'todo', dueDate }, dayOf(midnight))).toBe('overdue');
+  expect(nextSchedule(daily, dueDate, lastMoment).dueDate).toBe(dayAfter);
+});
+
+it('counts a week from local midnight on Monday', () => {
+  vi.stubEnv('TZ', 'Europe/Madrid');
+  const finished = ['2027-01-10T20:00:00.000Z', '2027-01-03T23:00:00.000Z', '2027-01-03T22:59:59.999Z'].map(
+    (completedAt) => ({ status: 'done', completedAt }),
+  );
+  expect(countFinishedThisWeek(finished, '2027-01-10')).toBe(2);
+  expect(countFinishedThisWeek(finished, '2027-01-11')).toBe(0);
+});
