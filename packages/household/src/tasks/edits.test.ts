@@ -192,7 +192,10 @@ describe('a repeating chore', () => {
   });
 
   it('always has an open turn, in whatever order two phones tap and sync', () => {
-    const step = fc.tuple(fc.constantFrom('ana', 'ben'), fc.constantFrom('done', 'todo', 'in_progress', 'sync'));
+    const step = fc.tuple(
+      fc.constantFrom('ana', 'ben'),
+      fc.constantFrom('done', 'todo', 'in_progress', 'sync'),
+    );
     fc.assert(
       fc.property(fc.array(step, { maxLength: 14, size: 'max' }), (steps) => {
         const casa = family();

@@ -11,7 +11,10 @@ const SECTIONS = ['overdue', 'today', 'later', 'completed'];
 const day = fc.integer({ min: 10, max: 19 }).map((number) => `2027-01-${number}`);
 const anyTask = fc
   .record({ status: fc.constantFrom('todo', 'in_progress', 'done'), dueDate: fc.option(day), on: day })
-  .map(({ on, ...task }) => ({ ...task, completedAt: task.status === 'done' ? `${on}T12:00:00.000Z` : null }));
+  .map(({ on, ...task }) => ({
+    ...task,
+    completedAt: task.status === 'done' ? `${on}T12:00:00.000Z` : null,
+  }));
 
 afterEach(() => vi.unstubAllEnvs());
 
