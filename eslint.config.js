@@ -21,7 +21,12 @@ export default defineConfig(
     files: ['mobile/**'],
     extends: [expo],
     languageOptions: { globals: { ...globals.node, ...globals.jest } },
-    rules: { 'import/namespace': 'off', 'import/no-named-as-default-member': 'off' },
+    // TypeScript checks imports, and knows the `@/` alias.
+    rules: {
+      'import/no-unresolved': 'off',
+      'import/namespace': 'off',
+      'import/no-named-as-default-member': 'off',
+    },
   },
   forbidImports(
     ['packages/household/**'],

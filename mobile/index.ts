@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
+import { enableScreens } from 'react-native-screens';
 import { config } from 'zod';
 
 import { App } from '@/App';
@@ -8,6 +9,9 @@ import { startClient } from '@/startClient';
 
 // zod would compile its checks with eval, which the page's security policy forbids.
 config({ jitless: true });
+
+// In a browser this takes the tabs that are not shown out of the keyboard's reach.
+enableScreens();
 
 const client = startClient();
 prepareOfflineStart();

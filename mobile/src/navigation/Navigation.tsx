@@ -1,7 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { enableScreens } from 'react-native-screens';
 
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { ToastHost } from '@/components/toasts';
@@ -10,9 +9,6 @@ import { useColors, useScheme } from '@/theme';
 import { linking } from './linking';
 import { RootStack } from './RootStack';
 import { navigationRef } from './routes';
-
-// In a browser this takes the tabs that are not shown out of the keyboard's reach.
-enableScreens();
 
 export function Navigation() {
   const { t } = useTranslation();

@@ -37,12 +37,6 @@ async function offerListBack(listId: string, replica: Replica) {
 
 function announce(notice: Notice, replica: Replica | null) {
   switch (notice.kind) {
-    case 'removed': {
-      const { familyName: family, unsentActions: count } = notice;
-      return showNotice(
-        count > 0 ? t('sync.toasts.removedUnsent', { family, count }) : t('sync.toasts.removed', { family }),
-      );
-    }
     case 'storageFailed':
       return showNotice(t('sync.toasts.storageFailed'));
     case 'setbacks':
