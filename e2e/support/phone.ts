@@ -9,6 +9,9 @@ import {
 import { findChromium } from '../../scripts/lib/chromium.js';
 import type { Member } from './members';
 
+/** A name for loopback that the browser treats as it does any address on a home network: as insecure. */
+export const HOME_HOST = 'family.test';
+
 export const LAUNCH_OPTIONS = {
   executablePath: findChromium(),
   args: [
@@ -17,6 +20,7 @@ export const LAUNCH_OPTIONS = {
     '--disable-gpu',
     '--disable-quic',
     '--disable-sync',
+    `--host-resolver-rules=MAP ${HOME_HOST} 127.0.0.1`,
   ],
 } satisfies LaunchOptions;
 
@@ -35,11 +39,11 @@ export async function newPhone(browser: Browser, url: string, options?: BrowserC
   return context.newPage();
 }
 
-/** Resolves once the app's files are on the device, so that a reload works offline. */
+/** Resolves once the app's files are on the device, so that a reload works offline. Plain http never has them. */
 export async function waitForOfflineStart(page: Page) {
   await page.evaluate(async () => {
     const workers = navigator.serviceWorker;
-    if (!workers.controller) await new Promise((resolve) => (workers.oncontrollerchange = resolve));
+    if (workers && !workers.controller) await new Promise((resolve) => (workers.oncontrollerchange = resolve));
   });
 }
 

@@ -18,7 +18,7 @@ const INPUTS = [
 ];
 
 /** @param {string} folder */
-async function writeServiceWorker(folder) {
+export async function writeServiceWorker(folder) {
   const [{ getManifest }, { build }] = await Promise.all([import('workbox-build'), import('esbuild')]);
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: folder,
