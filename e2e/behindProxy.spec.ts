@@ -7,7 +7,9 @@ const program = findOnPath('caddy');
 test.skip(!program && !process.env.CI, 'Caddy is not installed.');
 
 // Playwright's own setting for this does not reach a service worker.
-test.use({ launchOptions: { ...LAUNCH_OPTIONS, args: [...LAUNCH_OPTIONS.args, '--ignore-certificate-errors'] } });
+test.use({
+  launchOptions: { ...LAUNCH_OPTIONS, args: [...LAUNCH_OPTIONS.args, '--ignore-certificate-errors'] },
+});
 
 test('behind Caddy on HTTPS the app signs in, hears the socket and starts offline', async ({
   startOwnServer,
@@ -26,7 +28,9 @@ test('behind Caddy on HTTPS the app signs in, hears the socket and starts offlin
 
     const frames = [];
     page.on('websocket', (socket) => {
-      socket.on('framereceived', ({ payload }) => frames.push(`${new URL(socket.url()).protocol} ${payload}`));
+      socket.on('framereceived', ({ payload }) =>
+        frames.push(`${new URL(socket.url()).protocol} ${payload}`),
+      );
     });
     await page.reload();
     await expectSynced(page);

@@ -22,7 +22,9 @@ for (const [kind, host] of Object.entries({ 'a secure origin': '127.0.0.1', 'pla
     await expectSynced(page);
     await page.waitForLoadState('networkidle');
     const fonts = await page.evaluate(async () =>
-      [...(await document.fonts.ready)].filter(({ status }) => status === 'loaded').map(({ family }) => family),
+      [...(await document.fonts.ready)]
+        .filter(({ status }) => status === 'loaded')
+        .map(({ family }) => family),
     );
 
     expect(fonts).toContain('Nunito');

@@ -15,7 +15,8 @@ async function writeNextRelease(folder) {
     const text = await readFile(join(folder, file), 'utf8');
     await writeFile(join(folder, file), text.replaceAll(`${SCRIPTS}/`, `${SCRIPTS}/next-`));
   }
-  for (const name of scripts) await rename(join(folder, SCRIPTS, name), join(folder, SCRIPTS, `next-${name}`));
+  for (const name of scripts)
+    await rename(join(folder, SCRIPTS, name), join(folder, SCRIPTS, `next-${name}`));
   await writeServiceWorker(folder);
   return scripts.map((name) => `/${SCRIPTS}/${name}`);
 }
@@ -43,7 +44,9 @@ test('a new release waits for a half-typed field, and keeps the queue and the of
   const folder = testInfo.outputPath('release');
   const oldScripts = await writeNextRelease(folder);
   await server.restart({ WEB_DIR: folder });
-  await page.evaluate(() => void (navigator.serviceWorker.oncontrollerchange = () => (window.updated = true)));
+  await page.evaluate(
+    () => void (navigator.serviceWorker.oncontrollerchange = () => (window.updated = true)),
+  );
   await expect(async () => {
     await comeBackTo(page);
     expect(await page.evaluate(() => window.updated)).toBe(true);

@@ -43,7 +43,8 @@ export async function newPhone(browser: Browser, url: string, options?: BrowserC
 export async function waitForOfflineStart(page: Page) {
   await page.evaluate(async () => {
     const workers = navigator.serviceWorker;
-    if (workers && !workers.controller) await new Promise((resolve) => (workers.oncontrollerchange = resolve));
+    if (workers && !workers.controller)
+      await new Promise((resolve) => (workers.oncontrollerchange = resolve));
   });
 }
 

@@ -56,7 +56,9 @@ test('does not trust an output after a failed build', async () => {
 
 test('of several processes that start together, one builds', async () => {
   const { step, inProcess } = project();
-  const args = inProcess(`await new Promise((done) => setTimeout(done, 200)); appendFileSync(step.output, 'x');`);
+  const args = inProcess(
+    `await new Promise((done) => setTimeout(done, 200)); appendFileSync(step.output, 'x');`,
+  );
   await Promise.all([1, 2, 3, 4].map(() => promisify(execFile)(process.execPath, args)));
   expect(readFileSync(step.output, 'utf8')).toBe('x');
 });
