@@ -21,6 +21,11 @@ export type RejectionCode = 'invalid' | 'unknown_table' | 'other_family' | 'miss
 
 export interface PushAnswer {
   results: ChangeResult[];
+  /** The family's cursor before and after this push. */
+  since?: string;
+  cursor?: string;
+  /** The results hold every row that was written, so a device at `since` may move on to `cursor`. */
+  complete?: boolean;
   serverTime: string;
 }
 
@@ -32,6 +37,16 @@ export interface PullAnswer {
   hasMore: boolean;
   removed: boolean;
   membershipId: string | null;
+  familyId: string | null;
   epoch: string;
   serverTime: string;
+}
+
+/** What `family:changed` carries. A device whose cursor is `since` may take `changes` in place of a pull. */
+export interface FamilyNudge {
+  epoch: string;
+  familyId: string;
+  since: string;
+  cursor: string;
+  changes?: Partial<RowsByTable>;
 }

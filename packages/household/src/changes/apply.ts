@@ -30,6 +30,9 @@ export function losesTo(current: PushedRow, change: Pick<Change, 'table' | 'op' 
   return change.updatedAt === current.updatedAt || describeTable(change.table).finalDelete === true;
 }
 
+const hasValues = (row: PushedRow, wanted: Values) =>
+  Object.entries(wanted).every(([field, value]) => valuesOf(row)[field] === value);
+
 function recordDeed(row: Values, before: Values | undefined, deed: Deed, payload: Values, userId: string) {
   const { by, at, when } = deed;
   if (when && row[when.field] !== when.is) {
@@ -61,6 +64,7 @@ export function applyChange(
   const description = describeTable(table);
   const deletedAt = change.op === 'delete' ? updatedAt : null;
   if (current) {
+    if (change.onlyIf && !hasValues(current, change.onlyIf)) return current;
     if (deletedAt) return { ...current, updatedAt, updatedBy: author.userId, deletedAt };
     if (current.deletedAt === null ? change.ifAbsent : description.finalDelete) return current;
   }

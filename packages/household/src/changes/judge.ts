@@ -33,6 +33,7 @@ export const changeSchema = z.object({
   payload: z.record(z.string(), z.unknown()).nullish(),
   updatedAt: instant,
   ifAbsent: z.boolean().optional(),
+  onlyIf: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])).optional(),
 });
 const creationSchema = z.object({ createdBy: id.nullable(), createdAt: instant });
 

@@ -1,0 +1,53 @@
+import { EventEmitter } from 'node:events';
+
+import type { FamilyNudge } from '@family-organizer/household';
+
+import { secretIn } from './dataFolder';
+import type { Database } from './db/database';
+import { createAppleVerifier, type AppleVerifier } from './services/accounts/apple';
+import { argon2Passwords, type Passwords } from './services/accounts/passwords';
+import { createTokens, type Tokens } from './services/accounts/tokens';
+import type { Settings } from './settings';
+
+/** A signed-in device. */
+export interface Device {
+  userId: string;
+  sessionId: string;
+}
+
+/** Each is emitted after its commit. */
+interface Events {
+  /** `devices` are those of the people who were members at the commit. */
+  familyChanged: [nudge: FamilyNudge, devices: Device[]];
+  /** These sessions have ended, or their user has been removed from the family. */
+  cutOff: [sessionIds: string[]];
+}
+
+/** Everything that the services need from outside. */
+export interface Context extends Database {
+  settings: Settings;
+  now(): number;
+  events: EventEmitter<Events>;
+  passwords: Passwords;
+  tokens: Tokens;
+  verifyApple: AppleVerifier;
+}
+
+export type ContextOptions = Partial<Pick<Context, 'now' | 'passwords'>>;
+
+export async function createContext(
+  settings: Settings,
+  database: Database,
+  { now = Date.now, passwords = argon2Passwords() }: ContextOptions = {},
+): Promise<Context> {
+  const secret = settings.TOKEN_SECRET ?? secretIn(settings.DATA_DIR);
+  return {
+    ...database,
+    settings,
+    now,
+    passwords,
+    events: new EventEmitter(),
+    tokens: await createTokens(secret, settings.ACCESS_TOKEN_SECONDS, now),
+    verifyApple: createAppleVerifier(settings, now),
+  };
+}

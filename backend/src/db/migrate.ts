@@ -1,0 +1,39 @@
+import { sql } from 'kysely';
+
+import { OperatorError } from '../errors';
+import type { Database } from './database';
+import { createTables } from './migrations/001-create-tables';
+
+export type Migration = (database: Database) => Promise<void>;
+
+/** A released migration is never edited; a change of schema is a new entry at the end. */
+export const MIGRATIONS: readonly Migration[] = [createTables];
+
+const MIGRATION_LOCK = 7_310_462;
+
+/** How many migrations the database has had: 0 for an empty one. */
+export async function readSchemaVersion({ db, dialect }: Database): Promise<number> {
+  const lookup =
+    dialect === 'sqlite'
+      ? sql`select 1 from sqlite_schema where name = 'schemaVersion'`
+      : sql`select 1 from pg_tables where tablename = 'schemaVersion' and schemaname = current_schema()`;
+  if ((await lookup.execute(db)).rows.length === 0) return 0;
+  return (await db.selectFrom('schemaVersion').select('version').executeTakeFirstOrThrow()).version;
+}
+
+/** All or nothing, and one node at a time. */
+export async function migrate({ db, dialect }: Database, migrations = MIGRATIONS): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    if (dialect === 'postgres')
+      await sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(trx);
+    const version = await readSchemaVersion({ db: trx, dialect });
+    if (version > migrations.length) {
+      throw new OperatorError(
+        `The database comes from a newer release (format ${version}, and this release knows ${migrations.length}); upgrade Family Organizer to open it.`,
+      );
+    }
+    if (version === migrations.length) return;
+    for (const migration of migrations.slice(version)) await migration({ db: trx, dialect });
+    await trx.updateTable('schemaVersion').set({ version: migrations.length }).execute();
+  });
+}

@@ -1,0 +1,67 @@
+import { PUSHED_TABLES, type PushedRow, type PushedTable } from '@family-organizer/household';
+
+import { compiledOnce } from './compiled';
+import { LAYOUTS, toPushedRow, toStoredRow, type Synced } from './records';
+import type { Db, StoredRow } from './schema';
+
+const select = (db: Db, table: PushedTable, ids: string[]) =>
+  db.selectFrom(table).selectAll().where('id', 'in', ids).$castTo<StoredRow>();
+
+const upsert = (db: Db, table: PushedTable, rows: StoredRow[]) =>
+  db
+    .insertInto(table)
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict
+        .column('id')
+        .doUpdateSet((eb) =>
+          Object.fromEntries(
+            LAYOUTS[table].columns
+              .filter((column) => column !== 'id')
+              .map((column) => [column, eb.ref(`excluded.${column}`)]),
+          ),
+        )
+        .whereRef(`${table}.familyId`, '=', 'excluded.familyId'),
+    )
+    .returning('id');
+
+/** Nearly every push holds one row of a table. */
+function singleRowQueries(table: PushedTable) {
+  const { columns } = LAYOUTS[table];
+  const save = compiledOnce((db, ...values: unknown[]) =>
+    upsert(db, table, [Object.fromEntries(columns.map((column, at) => [column, values[at]])) as StoredRow]),
+  );
+  return {
+    load: compiledOnce((db, id: string) => select(db, table, [id])),
+    save: (db: Db, row: StoredRow) => save(db, ...columns.map((column) => row[column])),
+  };
+}
+
+const SINGLE = Object.fromEntries(PUSHED_TABLES.map((table) => [table, singleRowQueries(table)])) as Record<
+  PushedTable,
+  ReturnType<typeof singleRowQueries>
+>;
+
+/** Finds the rows whichever family they are in. */
+export async function loadRows(db: Db, table: PushedTable, ids: string[]): Promise<Synced<PushedRow>[]> {
+  if (!ids[0]) return [];
+  const stored = await (ids.length === 1 ? SINGLE[table].load(db, ids[0]) : select(db, table, ids).execute());
+  return stored.map((row) => toPushedRow(table, row));
+}
+
+/** One statement. Each id may appear once. */
+export async function saveRows(
+  db: Db,
+  table: PushedTable,
+  rows: readonly Synced<PushedRow>[],
+): Promise<void> {
+  const stored = rows.map((row) => toStoredRow(table, row));
+  if (!stored[0]) return;
+  const saved = await (stored.length === 1
+    ? SINGLE[table].save(db, stored[0])
+    : upsert(db, table, stored).execute());
+  if (saved.length < rows.length) throw new IdTakenError();
+}
+
+/** Another family stored a row with the same id after this one had found the id free. */
+export class IdTakenError extends Error {}

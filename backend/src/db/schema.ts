@@ -1,0 +1,57 @@
+import type { Family, Membership, PushedTable, User } from '@family-organizer/household';
+import type { Kysely } from 'kysely';
+
+/** Where a row stands in its family's order of changes, in milliseconds. */
+interface Synced {
+  syncedAt: number;
+}
+
+/** Someone who can sign in. */
+export interface AccountRecord extends Omit<User, 'hasAccount'> {
+  passwordHash: string | null;
+  appleSubject: string | null;
+}
+
+export interface FamilyRecord extends Family, Synced {
+  /** The highest `syncedAt` in the family. */
+  clock: number;
+  rowCount: number;
+}
+
+/**
+ * A person as one family knows them. It is a copy, so a name stays on what someone bought after they have left
+ * or deleted their account, and what they change later reaches only their new family. A child has nothing else.
+ */
+export interface ProfileRecord extends Omit<User, 'hasAccount'>, Synced {
+  familyId: string;
+  hasAccount: 0 | 1;
+}
+
+export interface MembershipRecord extends Membership, Synced {
+  removedBy: string | null;
+}
+
+/** A row of a pushed table. Booleans are 0 or 1, and lists and objects are JSON. */
+export interface StoredRow extends Synced {
+  id: string;
+  familyId: string;
+  [column: string]: string | number | null;
+}
+
+export interface Tables extends Record<PushedTable, StoredRow> {
+  schemaVersion: { version: number };
+  /** One row. */
+  instance: { epoch: string; restoredAt: string | null };
+  accounts: AccountRecord;
+  sessions: { id: string; userId: string; generation: number; refreshedAt: number };
+  families: FamilyRecord;
+  profiles: ProfileRecord;
+  memberships: MembershipRecord;
+  appliedChanges: { familyId: string; id: string; appliedAt: number };
+  attempts: { address: string; count: number; resetsAt: number };
+}
+
+/** A connection pool or a transaction. */
+export type Db = Kysely<Tables>;
+
+export type DialectName = 'sqlite' | 'postgres';

@@ -1,0 +1,51 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type Dialect,
+  type SqliteDatabase,
+  type TransactionSettings,
+} from 'kysely';
+
+const CACHED_STATEMENTS = 300;
+const CACHED_SQL_LENGTH = 2_000;
+
+/** Preparing a short statement costs more than running it. Long ones are batches that rarely repeat. */
+function withStatementCache(connection: Sqlite.Database): SqliteDatabase {
+  const statements = new Map<string, Sqlite.Statement>();
+  return {
+    close: () => connection.close(),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+    prepare(sql) {
+      let statement = statements.get(sql);
+      if (statement) return statement;
+      statement = connection.prepare(sql);
+      if (statements.size >= CACHED_STATEMENTS) statements.clear();
+      if (sql.length <= CACHED_SQL_LENGTH) statements.set(sql, statement);
+      return statement;
+    },
+  };
+}
+
+/** A writer takes the write lock at once, so that it waits for another process instead of failing halfway. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings) {
+    const begin = settings?.accessMode === 'read only' ? 'begin' : 'begin immediate';
+    await connection.executeQuery(CompiledQuery.raw(begin));
+  }
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const connection = new Sqlite(file);
+  connection.pragma('journal_mode = WAL');
+  // In WAL mode anything less lets a power cut take back a commit that was already answered.
+  connection.pragma('synchronous = FULL');
+  connection.pragma('foreign_keys = ON');
+  connection.pragma('cache_size = -4000');
+  const config = { database: withStatementCache(connection) };
+  return Object.assign(new SqliteDialect(config), { createDriver: () => new ImmediateDriver(config) });
+}

@@ -1,0 +1,24 @@
+import { ERROR_STATUS, type ErrorBody } from '@family-organizer/household';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+
+import { isOutage } from '../db/database';
+import { Refusal } from '../errors';
+
+function toRefusal(error: FastifyError): Refusal {
+  if (error instanceof Refusal) return error;
+  const [issue] = error.validation ?? [];
+  if (issue) {
+    const field = issue.instancePath.slice(1) || error.validationContext;
+    return new Refusal('invalid_input', `${field}: ${issue.message}`);
+  }
+  if (error.statusCode === 413) return new Refusal('too_large');
+  if (error.statusCode && error.statusCode < 500) return new Refusal('invalid_input');
+  return new Refusal(isOutage(error) ? 'unavailable' : 'server_error');
+}
+
+export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
+  const { code, message } = toRefusal(error);
+  const status = ERROR_STATUS[code];
+  if (status >= 500) request.log.error({ err: error, req: request }, 'Request failed');
+  return reply.code(status).send({ error: code, message } satisfies ErrorBody);
+}

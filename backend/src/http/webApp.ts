@@ -1,0 +1,63 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+
+import helmet from '@fastify/helmet';
+import serveStatic from '@fastify/static';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
+
+import { Refusal } from '../errors';
+
+const HASHED_FILE = /[.-][0-9a-f]{16,}(@\dx)?\.[\w.]+$/;
+const API_PATH = /^\/(auth|account|families|sync|socket\.io)\//;
+const SCREEN_PATH = /^\/(lists|tasks|bills|budgets|family|settings|join|sign-in|sign-up)(\/|$)/;
+
+/** A link to a screen, or any other page that a browser opens, gets the app, which does its own routing. */
+function wantsApp({ method, url, headers }: FastifyRequest): boolean {
+  const [path = ''] = url.split('?');
+  if ((method !== 'GET' && method !== 'HEAD') || API_PATH.test(path)) return false;
+  return SCREEN_PATH.test(path) || (headers.accept?.includes('text/html') === true && !path.includes('.'));
+}
+
+export async function serveWebApp(app: FastifyInstance, { folder }: { folder: string }): Promise<void> {
+  await app.register(helmet, {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        // react-native-web writes its styles into the page.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: ["'self'", 'data:', 'blob:'],
+        fontSrc: ["'self'", 'data:'],
+        // Older Safari does not count a socket to the same host as 'self'.
+        connectSrc: ["'self'", 'ws:', 'wss:'],
+        objectSrc: ["'none'"],
+        baseUri: ["'self'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    // These need HTTPS, and a home server often has plain http. A proxy that adds HTTPS sets its own HSTS.
+    strictTransportSecurity: false,
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+  });
+  await app.register(serveStatic, {
+    root: folder,
+    preCompressed: true,
+    cacheControl: false,
+    setHeaders(response, path) {
+      response.setHeader('vary', 'accept-encoding');
+      response.setHeader(
+        'cache-control',
+        HASHED_FILE.test(path) ? 'public, max-age=31536000, immutable' : 'no-cache',
+      );
+    },
+  });
+  app.setNotFoundHandler((request, reply) => {
+    if (!wantsApp(request)) throw new Refusal('not_found');
+    if (!existsSync(join(folder, 'index.html'))) {
+      throw new Refusal('not_found', 'The web app has not been built. Run npm start.');
+    }
+    return reply.sendFile('index.html');
+  });
+}

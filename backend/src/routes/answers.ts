@@ -1,0 +1,124 @@
+import {
+  describeTable,
+  ERROR_STATUS,
+  PUSHED_TABLES,
+  ROLES,
+  type ErrorCode,
+  type PushedTable,
+} from '@family-organizer/household';
+import { z } from 'zod';
+
+// The shapes of the answers. They feed the API reference, and the tests hold every answer to them.
+
+const id = z.guid();
+const instant = z.iso.datetime();
+const syncedAt = instant.describe("The row's place in its family's order of changes.");
+
+const user = z
+  .object({
+    id,
+    email: z.string().nullable().describe('Null for a child, and for someone who has left.'),
+    displayName: z.string(),
+    avatarColor: z.string(),
+    hasAccount: z.boolean(),
+    createdAt: instant,
+    syncedAt: syncedAt.optional(),
+  })
+  .meta({ id: 'User' });
+
+const family = z
+  .object({
+    id,
+    name: z.string(),
+    currency: z.string(),
+    inviteCode: z.string(),
+    inviteCodeExpiresAt: instant,
+    createdBy: id,
+    createdAt: instant,
+    syncedAt,
+  })
+  .meta({ id: 'Family' });
+
+const membership = z
+  .object({
+    id,
+    familyId: id,
+    userId: id,
+    role: z.enum(ROLES),
+    joinedAt: instant,
+    removedAt: instant.nullable(),
+    syncedAt,
+  })
+  .meta({ id: 'Membership' });
+
+function rowOf(table: PushedTable) {
+  const { fields, normalized } = describeTable(table);
+  return z
+    .object({
+      id,
+      familyId: id,
+      ...fields.shape,
+      ...(normalized && { normalizedName: z.string() }),
+      createdBy: id.nullable(),
+      createdAt: instant,
+      updatedBy: id.nullable(),
+      updatedAt: instant,
+      deletedAt: instant.nullable(),
+      syncedAt,
+    })
+    .meta({ id: `${table}Row` });
+}
+
+const rows = PUSHED_TABLES.map((table) => [table, rowOf(table)] as const);
+
+export const answers = {
+  nothing: z.undefined().describe('Done.'),
+  error: z
+    .object({ error: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]), message: z.string() })
+    .meta({ id: 'Error' }),
+  health: z.object({ status: z.literal('ok') }),
+  server: z.object({
+    product: z.literal('family-organizer'),
+    version: z.string(),
+    protocol: z.int(),
+    appleSignIn: z.boolean(),
+    invitationRequired: z.boolean(),
+    publicUrl: z.string().optional(),
+  }),
+  session: z.object({ accessToken: z.string(), refreshToken: z.string(), user }),
+  account: z.object({ user, hasPassword: z.boolean(), appleLinked: z.boolean() }),
+  preview: z.object({ familyName: z.string() }),
+  family: z.object({ family }),
+  joined: z.object({ family, membership }),
+  member: z.object({ user, membership }),
+  push: z.object({
+    results: z.array(
+      z.union([
+        z.object({
+          status: z.enum(['applied', 'superseded']),
+          row: z.union(rows.map(([, row]) => row)).optional(),
+        }),
+        z.object({ status: z.literal('rejected'), reason: z.string() }),
+      ]),
+    ),
+    since: instant.describe("The family's cursor before this push."),
+    cursor: instant.describe("The family's cursor after this push."),
+    complete: z.boolean().describe('The results hold every row that was written.'),
+    serverTime: instant,
+  }),
+  pull: z.object({
+    changes: z.object({
+      families: z.array(family),
+      users: z.array(user),
+      memberships: z.array(membership),
+      ...Object.fromEntries(rows.map(([table, row]) => [table, z.array(row)])),
+    }),
+    cursor: instant.describe('Send it as `since` in the next pull.'),
+    hasMore: z.boolean(),
+    removed: z.boolean().describe('The membership has ended.'),
+    membershipId: id.nullable(),
+    familyId: id.nullable(),
+    epoch: z.string().describe('It changes when the server is restored from a backup.'),
+    serverTime: instant,
+  }),
+};

@@ -1,0 +1,48 @@
+import { appleSignInBody, refreshBody, signInBody, signUpBody } from '@family-organizer/household';
+
+import type { Context } from '../context';
+import { refreshSession, signOut } from '../services/accounts/sessions';
+import { signIn, signInWithApple, signUp } from '../services/accounts/signIn';
+import { answers } from './answers';
+import type { AddRoute } from './route';
+
+export function authRoutes(route: AddRoute, context: Context): void {
+  route('POST /auth/signup', {
+    summary: 'Create an account and sign in',
+    guards: ['attempt'],
+    body: signUpBody,
+    answer: answers.session,
+    handle: ({ body }) => signUp(context, body),
+  });
+
+  route('POST /auth/login', {
+    summary: 'Sign in with an email and a password',
+    guards: ['attempt'],
+    body: signInBody,
+    answer: answers.session,
+    handle: ({ body }) => signIn(context, body),
+  });
+
+  route('POST /auth/apple', {
+    summary: "Sign in or up with Apple. The token's nonce is the SHA-256 of `nonce`, in hex",
+    guards: ['attempt'],
+    body: appleSignInBody,
+    answer: answers.session,
+    handle: ({ body }) => signInWithApple(context, body),
+  });
+
+  route('POST /auth/refresh', {
+    summary: 'Renew both tokens. A refresh token works until its successor has been used',
+    guards: ['anonymous'],
+    body: refreshBody,
+    answer: answers.session,
+    handle: ({ body }) => refreshSession(context, body.refreshToken),
+  });
+
+  route('POST /auth/logout', {
+    summary: "End this device's session",
+    guards: ['anonymous'],
+    body: refreshBody,
+    handle: ({ body }) => signOut(context, body.refreshToken),
+  });
+}

@@ -1,0 +1,98 @@
+import {
+  addChildBody,
+  createFamilyBody,
+  joinBody,
+  renameFamilyBody,
+  updateMemberBody,
+} from '@family-organizer/household';
+import { z } from 'zod';
+
+import type { Context, Device } from '../context';
+import {
+  createFamily,
+  joinFamily,
+  previewInvitation,
+  regenerateCode,
+  renameFamily,
+  type FamilyRequest,
+} from '../services/families/families';
+import { removeMember } from '../services/families/leaving';
+import { addChild, updateMember } from '../services/families/members';
+import { answers } from './answers';
+import type { AddRoute } from './route';
+
+const familyParams = z.object({ id: z.guid() });
+const memberParams = familyParams.extend({ userId: z.guid() });
+
+const about = ({ params, caller }: { params: { id: string }; caller: Device }): FamilyRequest => ({
+  familyId: params.id,
+  callerId: caller.userId,
+});
+
+export function familyRoutes(route: AddRoute, context: Context): void {
+  route('POST /families', {
+    summary: 'Create a family, with you as its admin',
+    guards: ['signedIn'],
+    body: createFamilyBody,
+    answer: answers.joined,
+    handle: ({ caller, body }) => createFamily(context, caller.userId, body),
+  });
+
+  route('POST /families/preview', {
+    summary: 'Get the name of the family that a code opens',
+    guards: ['attempt'],
+    body: joinBody,
+    answer: answers.preview,
+    handle: ({ body }) => previewInvitation(context, body.code),
+  });
+
+  route('POST /families/join', {
+    summary: 'Join a family with its invitation code',
+    guards: ['signedIn', 'attempt'],
+    body: joinBody,
+    answer: answers.joined,
+    handle: ({ caller, body }) => joinFamily(context, caller.userId, body.code),
+  });
+
+  route('PATCH /families/:id', {
+    summary: 'Rename the family (admins)',
+    guards: ['signedIn'],
+    params: familyParams,
+    body: renameFamilyBody,
+    answer: answers.family,
+    handle: (request) => renameFamily(context, about(request), request.body.name),
+  });
+
+  route('POST /families/:id/invite/regenerate', {
+    summary: 'Replace the invitation code (admins)',
+    guards: ['signedIn'],
+    params: familyParams,
+    answer: answers.family,
+    handle: (request) => regenerateCode(context, about(request)),
+  });
+
+  route('POST /families/:id/members', {
+    summary: 'Add a member with no account, such as a child (admins)',
+    guards: ['signedIn'],
+    params: familyParams,
+    body: addChildBody,
+    answer: answers.member,
+    handle: (request) => addChild(context, about(request), request.body),
+  });
+
+  route('PATCH /families/:id/members/:userId', {
+    summary: 'Change a role, or rename a member with no account (admins)',
+    guards: ['signedIn'],
+    params: memberParams,
+    body: updateMemberBody,
+    answer: answers.member,
+    handle: (request) => updateMember(context, about(request), request.params.userId, request.body),
+  });
+
+  route('DELETE /families/:id/members/:userId', {
+    summary: 'Leave, or remove a member (admins). The last member to leave deletes the family',
+    guards: ['signedIn'],
+    params: memberParams,
+    handle: (request) => removeMember(context, about(request), request.params.userId),
+  });
+}

@@ -1,0 +1,41 @@
+import { constants } from 'node:zlib';
+
+import compress from '@fastify/compress';
+import type { FastifyInstance } from 'fastify';
+import { validatorCompiler } from 'fastify-type-provider-zod';
+
+import type { Context } from '../context';
+import { createGuards, refuseOutdatedApps } from '../http/guards';
+import { accountRoutes } from './account';
+import { authRoutes } from './auth';
+import { familyRoutes } from './families';
+import { routeAdder } from './route';
+import { serverRoutes } from './server';
+import { syncRoutes } from './sync';
+
+export async function apiRoutes(app: FastifyInstance, { context }: { context: Context }): Promise<void> {
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(() => JSON.stringify);
+  const guards = await createGuards(app, context);
+
+  // An outdated app may still ask what the server is.
+  serverRoutes(routeAdder(app, guards), context);
+
+  await app.register(async (versioned) => {
+    versioned.addHook('onRequest', refuseOutdatedApps);
+    const route = routeAdder(versioned, guards);
+    authRoutes(route, context);
+    accountRoutes(route, context);
+    familyRoutes(route, context);
+
+    await versioned.register(async (compressed) => {
+      await compressed.register(compress, {
+        encodings: ['gzip'],
+        zlibOptions: { level: constants.Z_BEST_SPEED },
+        threshold: 4096,
+        globalDecompression: false,
+      });
+      syncRoutes(routeAdder(compressed, guards), context);
+    });
+  });
+}

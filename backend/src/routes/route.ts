@@ -1,0 +1,47 @@
+import type { FastifyInstance, FastifyRequest, HTTPMethods } from 'fastify';
+import type { z } from 'zod';
+
+import type { Guards } from '../http/guards';
+import { answers } from './answers';
+
+type Parsed<Schema> = Schema extends z.ZodType ? z.output<Schema> : undefined;
+
+interface Route<Body, Params, Query> {
+  summary: string;
+  guards: (keyof Guards)[];
+  body?: Body;
+  params?: Params;
+  querystring?: Query;
+  /** Without it, the answer is 204. */
+  answer?: z.ZodType;
+  handle(
+    request: FastifyRequest<{ Body: Parsed<Body>; Params: Parsed<Params>; Querystring: Parsed<Query> }>,
+  ): Promise<unknown>;
+}
+
+export type AddRoute = <Body, Params, Query>(
+  call: `${HTTPMethods} /${string}`,
+  route: Route<Body, Params, Query>,
+) => void;
+
+/** One declaration gives a route its guards, its checked input and its entry in the API reference. */
+export const routeAdder =
+  (app: FastifyInstance, allGuards: Guards): AddRoute =>
+  (call, { guards, answer, handle, ...schema }) => {
+    const [method, url] = call.split(' ') as [HTTPMethods, string];
+    app.route({
+      method,
+      url,
+      onRequest: guards.map((name) => allGuards[name]),
+      schema: {
+        ...schema,
+        security: guards.includes('signedIn') ? [{ accessToken: [] }] : [],
+        response: { ...(answer ? { 200: answer } : { 204: answers.nothing }), default: answers.error },
+      },
+      async handler(request, reply) {
+        const result = await handle(request as Parameters<typeof handle>[0]);
+        reply.code(answer ? 200 : 204).header('cache-control', 'no-store');
+        return answer ? result : reply.send();
+      },
+    });
+  };

@@ -1,0 +1,34 @@
+import { PROTOCOL_VERSION, type ServerInfo } from '@family-organizer/household';
+
+import { version } from '../../package.json';
+import type { Context } from '../context';
+import { ping } from '../db/database';
+import { invitationRequired } from '../services/accounts/signIn';
+import { answers } from './answers';
+import type { AddRoute } from './route';
+
+export function serverRoutes(route: AddRoute, context: Context): void {
+  route('GET /health', {
+    summary: 'Check that the server and its database answer',
+    guards: [],
+    answer: answers.health,
+    async handle() {
+      await ping(context.db);
+      return { status: 'ok' };
+    },
+  });
+
+  route('GET /server', {
+    summary: "Get the server's version and the ways to sign up",
+    guards: ['anonymous'],
+    answer: answers.server,
+    handle: async (): Promise<ServerInfo> => ({
+      product: 'family-organizer',
+      version,
+      protocol: PROTOCOL_VERSION,
+      appleSignIn: context.settings.APPLE_CLIENT_ID !== undefined,
+      invitationRequired: await invitationRequired(context),
+      publicUrl: context.settings.PUBLIC_URL,
+    }),
+  });
+}

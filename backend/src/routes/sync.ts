@@ -1,0 +1,34 @@
+import { LIMITS } from '@family-organizer/household';
+import { z } from 'zod';
+
+import type { Context } from '../context';
+import { pull } from '../services/sync/pull';
+import { push } from '../services/sync/push';
+import { answers } from './answers';
+import type { AddRoute } from './route';
+
+/** `?since=` means the same as leaving it out. */
+const unlessBlank = (schema: z.ZodType<string, string>) =>
+  z.preprocess((value) => value || undefined, schema.optional()).optional();
+
+const membershipId = unlessBlank(z.guid());
+
+export function syncRoutes(route: AddRoute, context: Context): void {
+  route('POST /sync/push', {
+    summary: 'Send queued changes in order, and get a result for each',
+    guards: ['signedIn'],
+    querystring: z.object({ membershipId, epoch: unlessBlank(z.string()) }),
+    // Each entry is checked on its own, so that a bad one never blocks the rest.
+    body: z.array(z.unknown()).max(LIMITS.pushBatch, `at most ${LIMITS.pushBatch} changes in one push`),
+    answer: answers.push,
+    handle: ({ caller, query, body }) => push(context, caller, query, body),
+  });
+
+  route('GET /sync/pull', {
+    summary: 'Get the rows that changed after a cursor, a page at a time',
+    guards: ['signedIn'],
+    querystring: z.object({ membershipId, since: unlessBlank(z.iso.datetime({ offset: true })) }),
+    answer: answers.pull,
+    handle: ({ caller, query }) => pull(context, caller, query),
+  });
+}

@@ -1,0 +1,76 @@
+import type { AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
+
+import type { FastifyInstance } from 'fastify';
+
+import { buildApp } from './app';
+import { createContext, type Context } from './context';
+import { openDatabase } from './db/database';
+import { migrate } from './db/migrate';
+import { codeOf, OperatorError } from './errors';
+import { prune } from './services/housekeeping';
+import { readSettings, type Environment, type Settings } from './settings';
+import { MINUTE_MS } from './time';
+
+export interface RunningServer {
+  context: Context;
+  port: number;
+  /** Finishes the open requests first. */
+  close(): Promise<void>;
+}
+
+/** Opens and migrates the database that the settings name. The caller destroys `db`. */
+export async function openContext(settings: Settings): Promise<Context> {
+  const database = await openDatabase(settings);
+  try {
+    await migrate(database);
+    return await createContext(settings, database);
+  } catch (error) {
+    await database.db.destroy();
+    throw error;
+  }
+}
+
+/** `::` takes IPv4 too, but fails on a machine that has no IPv6. */
+const everyInterface = () =>
+  Object.values(networkInterfaces())
+    .flat()
+    .some((address) => address?.family === 'IPv6')
+    ? '::'
+    : '0.0.0.0';
+
+async function listen(app: FastifyInstance, { PORT: port, HOST: host }: Settings): Promise<number> {
+  // Fastify would log an address of its own beside the one that the command prints.
+  const { level } = app.log;
+  app.log.level = 'silent';
+  await app.listen({ port, host: host ?? everyInterface() }).catch((cause) => {
+    const problem =
+      codeOf(cause) === 'EADDRINUSE'
+        ? `Port ${port} is already in use; stop the program that uses it or set PORT to another one.`
+        : `Cannot listen on ${host ?? 'this machine'} at port ${port} (${codeOf(cause)}); set HOST or PORT to another one.`;
+    throw new OperatorError(problem, { cause });
+  });
+  app.log.level = level;
+  return (app.server.address() as AddressInfo).port;
+}
+
+export async function serve(env: Environment): Promise<RunningServer> {
+  const context = await openContext(readSettings(env));
+  const app = await buildApp(context);
+  const tidy = () => prune(context).catch((err) => app.log.warn({ err }, 'Pruning failed'));
+  const timer = setInterval(tidy, 6 * 60 * MINUTE_MS);
+
+  async function close() {
+    clearInterval(timer);
+    await app.close();
+    await context.db.destroy();
+  }
+
+  try {
+    await tidy();
+    return { context, port: await listen(app, context.settings), close };
+  } catch (error) {
+    await close();
+    throw error;
+  }
+}

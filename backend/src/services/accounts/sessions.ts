@@ -1,0 +1,107 @@
+import { randomUUID } from 'node:crypto';
+
+import type { SessionAnswer } from '@family-organizer/household';
+
+import type { Context, Device } from '../../context';
+import { compiledOnce } from '../../db/compiled';
+import { toUser } from '../../db/records';
+import type { AccountRecord, Db } from '../../db/schema';
+import { Refusal } from '../../errors';
+
+/** Who is calling, as the database has it now. The family's fields are null for someone with no family. */
+export interface Caller extends Device {
+  membershipId: string | null;
+  familyId: string | null;
+  clock: number | null;
+  epoch: string;
+  restoredAt: string | null;
+}
+
+// This is the whole of an idle pull.
+const selectCaller = compiledOnce((db, sessionId: string) =>
+  db
+    .selectFrom('sessions')
+    .crossJoin('instance')
+    .leftJoin('memberships', (join) =>
+      join.onRef('memberships.userId', '=', 'sessions.userId').on('memberships.removedAt', 'is', null),
+    )
+    .leftJoin('families', 'families.id', 'memberships.familyId')
+    .select(['sessions.id as sessionId', 'sessions.userId', 'memberships.id as membershipId'])
+    .select(['memberships.familyId', 'families.clock', 'instance.epoch', 'instance.restoredAt'])
+    .where('sessions.id', '=', sessionId),
+);
+
+export async function readCaller(db: Db, sessionId: string): Promise<Caller> {
+  const [caller] = await selectCaller(db, sessionId);
+  if (!caller) throw new Refusal('invalid_token');
+  return caller;
+}
+
+export async function authenticate({ db, tokens }: Context, accessToken: string): Promise<Caller> {
+  const device = await tokens.readAccess(accessToken);
+  if (!device) throw new Refusal('invalid_token');
+  return readCaller(db, device.sessionId);
+}
+
+export async function sessionAnswer(
+  { tokens }: Context,
+  account: AccountRecord,
+  sessionId: string,
+  generation = 0,
+): Promise<SessionAnswer> {
+  return {
+    accessToken: await tokens.signAccess({ userId: account.id, sessionId }),
+    refreshToken: tokens.signRefresh({ sessionId, generation }),
+    user: toUser(account),
+  };
+}
+
+export async function insertSession(db: Db, userId: string, now: number): Promise<string> {
+  const id = randomUUID();
+  await db.insertInto('sessions').values({ id, userId, generation: 0, refreshedAt: now }).execute();
+  return id;
+}
+
+/**
+ * A session records the newest generation that has been used, and refuses only older ones. So a token works
+ * until its successor is used, and a session put back from a backup still accepts its device's later token.
+ */
+export async function refreshSession(context: Context, refreshToken: string): Promise<SessionAnswer> {
+  const { db, tokens } = context;
+  const claim = tokens.readRefresh(refreshToken);
+  if (!claim) throw new Refusal('invalid_token');
+  const session = await db
+    .updateTable('sessions')
+    .set({ generation: claim.generation, refreshedAt: context.now() })
+    .where('id', '=', claim.sessionId)
+    .where('generation', '<=', claim.generation)
+    .returning('userId')
+    .executeTakeFirst();
+  const account =
+    session &&
+    (await db.selectFrom('accounts').selectAll().where('id', '=', session.userId).executeTakeFirst());
+  if (!account) throw new Refusal('invalid_token');
+  return sessionAnswer(context, account, claim.sessionId, claim.generation + 1);
+}
+
+export async function signOut({ db, tokens, events }: Context, refreshToken: string): Promise<void> {
+  const claim = tokens.readRefresh(refreshToken);
+  if (!claim) return;
+  await db.deleteFrom('sessions').where('id', '=', claim.sessionId).execute();
+  events.emit('cutOff', [claim.sessionId]);
+}
+
+/** Gives the ids of the sessions that it ended. */
+export async function deleteSessions(db: Db, userId: string, exceptSessionId = ''): Promise<string[]> {
+  const ended = await db
+    .deleteFrom('sessions')
+    .where('userId', '=', userId)
+    .where('id', '!=', exceptSessionId)
+    .returning('id')
+    .execute();
+  return ended.map(({ id }) => id);
+}
+
+export async function signOutElsewhere({ db, events }: Context, caller: Device): Promise<void> {
+  events.emit('cutOff', await deleteSessions(db, caller.userId, caller.sessionId));
+}

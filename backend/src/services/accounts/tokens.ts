@@ -1,0 +1,63 @@
+import { createHmac, timingSafeEqual, webcrypto } from 'node:crypto';
+
+import { jwtVerify, SignJWT } from 'jose';
+
+import type { Device } from '../../context';
+
+/** Each refresh gives the next generation of a session's token. */
+interface RefreshClaim {
+  sessionId: string;
+  generation: number;
+}
+
+/** The readers give undefined for a token that this server did not make, or that has expired. */
+export interface Tokens {
+  signAccess(device: Device): Promise<string>;
+  readAccess(token: string): Promise<Device | undefined>;
+  signRefresh(claim: RefreshClaim): string;
+  readRefresh(token: string): RefreshClaim | undefined;
+}
+
+export async function createTokens(
+  secret: string,
+  accessSeconds: number,
+  now: () => number,
+): Promise<Tokens> {
+  const mac = (text: string) => createHmac('sha256', secret).update(text).digest();
+  const accessKey = await webcrypto.subtle.importKey(
+    'raw',
+    mac('access'),
+    { name: 'HMAC', hash: 'SHA-256' },
+    false,
+    ['sign', 'verify'],
+  );
+
+  // Derived, not stored: a repeated refresh gets the same answer, and a copy of the database holds no token.
+  const signRefresh = ({ sessionId, generation }: RefreshClaim) =>
+    `${sessionId}.${generation}.${mac(`refresh ${sessionId} ${generation}`).toString('base64url')}`;
+
+  return {
+    signAccess: ({ userId, sessionId }) =>
+      new SignJWT({ sid: sessionId })
+        .setProtectedHeader({ alg: 'HS256' })
+        .setSubject(userId)
+        .setIssuedAt(Math.floor(now() / 1000))
+        .setExpirationTime(Math.ceil(now() / 1000) + accessSeconds)
+        .sign(accessKey),
+    readAccess: (token) =>
+      jwtVerify<{ sub: string; sid: string }>(token, accessKey, {
+        algorithms: ['HS256'],
+        currentDate: new Date(now()),
+      }).then(
+        ({ payload }) => ({ userId: payload.sub, sessionId: payload.sid }),
+        () => undefined,
+      ),
+    signRefresh,
+    readRefresh(token) {
+      const [sessionId = '', generation] = token.split('.');
+      const claim = { sessionId, generation: Number(generation) };
+      const [given, expected] = [Buffer.from(token), Buffer.from(signRefresh(claim))];
+      return given.length === expected.length && timingSafeEqual(given, expected) ? claim : undefined;
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import type { PushedRow, PushedTable } from '@family-organizer/household';
+import { repairRow, type Lookups } from '@family-organizer/household/changes';
+
+import { toPushedRow } from '../../db/records';
+import { saveRows } from '../../db/rows';
+import type { StoredRow } from '../../db/schema';
+import { toInstant } from '../../time';
+import type { Ledger } from '../families/ledger';
+
+const CHUNK = 500;
+
+/**
+ * Repairs the rows whose `field` holds one of `ids`, which are people who have just left or rows just deleted.
+ * It works in chunks, since a category can have years of expenses. It gives the number of rows that it wrote.
+ */
+export async function repairRowsNaming(
+  ledger: Ledger,
+  table: PushedTable,
+  field: string,
+  ids: string[],
+  findRow: Lookups['row'] = () => undefined,
+): Promise<number> {
+  const lookups: Lookups = { row: findRow, standing: (id) => (ledger.members.has(id) ? 'member' : 'former') };
+  const until = ledger.family.clock;
+  let written = 0;
+  for (let after = 0; ;) {
+    const stored = await ledger.db
+      .selectFrom(table)
+      .selectAll()
+      .where('familyId', '=', ledger.family.id)
+      .where('syncedAt', '>', after)
+      .where('syncedAt', '<=', until)
+      .where(field, 'in', ids)
+      .orderBy('syncedAt')
+      .limit(CHUNK)
+      .$castTo<StoredRow>()
+      .execute();
+    const repaired = stored.flatMap((found) => {
+      const row: PushedRow = toPushedRow(table, found);
+      const mended = repairRow(table, row, lookups);
+      return mended === row ? [] : [{ ...mended, syncedAt: toInstant(ledger.stamp()) }];
+    });
+    await saveRows(ledger.db, table, repaired);
+    written += repaired.length;
+    const last = stored[CHUNK - 1];
+    if (!last) return written;
+    after = last.syncedAt;
+  }
+}

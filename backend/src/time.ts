@@ -1,0 +1,4 @@
+export const MINUTE_MS = 60_000;
+export const DAY_MS = 86_400_000;
+
+export const toInstant = (ms: number) => new Date(ms).toISOString();
