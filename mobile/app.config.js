@@ -3,6 +3,9 @@ const { version } = require('./package.json');
 // Whoever signs a build needs an identifier of their own.
 const APP_ID = process.env.APP_ID || 'org.familyorganizer.app';
 const BRAND = '#006e94';
+// Names that routers give out. `NSAllowsLocalNetworking` covers only `.local`, bare names and numbers.
+const HOME_DOMAINS = ['lan', 'home', 'internal', 'home.arpa'];
+const PLAIN_HTTP = { NSIncludesSubdomains: true, NSExceptionAllowsInsecureHTTPLoads: true };
 
 /** @type {import('expo/config').ExpoConfig} */
 module.exports = {
@@ -18,7 +21,15 @@ module.exports = {
     supportsTablet: true,
     usesAppleSignIn: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true } },
+    infoPlist: {
+      NSAppTransportSecurity: {
+        NSAllowsArbitraryLoads: false,
+        NSAllowsLocalNetworking: true,
+        NSExceptionDomains: Object.fromEntries(HOME_DOMAINS.map((domain) => [domain, PLAIN_HTTP])),
+      },
+      // iOS puts this question itself, and only when the server is on the home network.
+      NSLocalNetworkUsageDescription: 'To sync with your family’s server on this network.',
+    },
   },
   android: {
     package: APP_ID,

@@ -28,7 +28,7 @@ function checkAndroid() {
 
 function checkIos() {
   const info = read('ios/FamilyOrganizer/Info.plist');
-  assert.doesNotMatch(info, /UsageDescription/);
+  assert.deepEqual(info.match(/\w+UsageDescription/g), ['NSLocalNetworkUsageDescription']);
   assert.match(info, /<key>CFBundleURLSchemes<\/key>\s*<array>\s*<string>familyorganizer</);
   assert.match(info, /<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
   assert.match(info, /<key>NSAllowsLocalNetworking<\/key>\s*<true\/>/);
