@@ -11,7 +11,7 @@ services:
         required: false
     environment:
       # No port is published, so every request comes through Caddy.
-      TRUST_PROXY: '1'
+      TRUST_PROXY: 'true'
     volumes:
       - data:/data
 

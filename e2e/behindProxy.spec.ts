@@ -16,7 +16,7 @@ test('behind Caddy on HTTPS the app signs in, hears the socket and starts offlin
   openPhone,
   request,
 }, testInfo) => {
-  const server = await startOwnServer({ TRUST_PROXY: '1' });
+  const server = await startOwnServer({ TRUST_PROXY: 'true' });
   const ana = await signUp(server.url, 'Ana');
   await createFamily([ana]);
   const caddy = await startCaddy(program!, server.url, testInfo.outputPath('caddy'));

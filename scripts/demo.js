@@ -1,7 +1,6 @@
-import { main, run } from './lib/commands.js';
-import { setUp } from './lib/setUp.js';
+import { main } from './lib/commands.js';
+import { allowTypeScript, setUp } from './lib/setUp.js';
 
-await main(async () => {
-  await setUp();
-  await run(process.execPath, ['--import', 'tsx', 'scripts/demo/serve.ts'], { stdio: 'inherit' });
-});
+await main(setUp);
+await allowTypeScript();
+await import('./demo/serve');

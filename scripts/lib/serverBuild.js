@@ -7,7 +7,8 @@ export const SERVER_FILE = inRepo('backend/dist/cli.js');
 const INPUTS = ['package-lock.json', 'backend/src', 'packages/household/src', 'scripts/lib/serverBuild.js'];
 
 // Bundled CommonJS libraries still expect a `require` for Node's own modules.
-const PROVIDE_REQUIRE = `import { createRequire as requireFrom } from 'node:module';
+const HEADER = `#!/usr/bin/env node
+import { createRequire as requireFrom } from 'node:module';
 const require = requireFrom(import.meta.url);`;
 
 /** Bundles the server into one file. Only the root package's `dependencies`, which are native, stay outside. */
@@ -23,7 +24,7 @@ export function buildServer() {
       format: 'esm',
       target: 'node20',
       external: ['better-sqlite3', '@node-rs/argon2'],
-      banner: { js: PROVIDE_REQUIRE },
+      banner: { js: HEADER },
     });
   });
 }

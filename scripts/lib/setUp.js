@@ -12,3 +12,8 @@ export async function setUp({ web = true } = {}) {
   await installPackages();
   await Promise.all([installSqlite(), buildServer(), web && buildWeb()]);
 }
+
+/** Lets this process import TypeScript from here on. */
+export async function allowTypeScript() {
+  (await import('tsx/esm/api')).register();
+}

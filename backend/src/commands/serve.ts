@@ -8,7 +8,7 @@ import type { Environment, Settings } from '../settings';
 
 const VIRTUAL_INTERFACE = /^(docker|br-|veth|virbr|vmnet|vEthernet)/;
 
-function lanAddress(): string | undefined {
+export function lanAddress(): string | undefined {
   return Object.entries(networkInterfaces())
     .flatMap(([name, addresses = []]) => (VIRTUAL_INTERFACE.test(name) ? [] : addresses))
     .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
