@@ -47,12 +47,14 @@ await main(async () => {
   }
   symlinkSync(inRepo('node_modules'), join(folder, 'node_modules'), 'junction');
   const template = inRepo('node_modules/expo/template.tgz');
-  await runExpo(['prebuild', '--no-install', '--template', template], { cwd: folder });
+  await runExpo(['prebuild', '--no-install', '--template', template], { cwd: folder, stdio: 'pipe' });
   checkAndroid();
   checkIos();
 
   // Hermes's compiler is not published for Linux on Arm.
   const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
   const platforms = ['--platform', 'ios', '--platform', 'android'];
-  await runExpo(['export', ...platforms, ...bytecode, '--output-dir', '.expo/native-build']);
+  await runExpo(['export', ...platforms, ...bytecode, '--output-dir', '.expo/native-build'], {
+    stdio: 'pipe',
+  });
 });

@@ -29,13 +29,15 @@ process.on('exit', () => children.forEach((child) => child.kill()));
 
 /**
  * Runs a program to its end. A signal to this process ends both. What it prints goes to stderr unless `stdio`
- * says otherwise, which leaves stdout to the command that was asked for.
+ * says otherwise, which leaves stdout to the command that was asked for. Piped output is shown only on failure.
  * @param {string} program
  * @param {string[]} args
  * @param {SpawnOptions} [options]
  */
 export async function run(program, args, options) {
   const child = spawn(program, args, { cwd: inRepo(), stdio: ['ignore', 2, 2], ...options });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream?.on('data', (text) => (output += text));
   let interrupted = false;
   /** @param {NodeJS.Signals} signal */
   const forward = (signal) => {
@@ -48,7 +50,7 @@ export async function run(program, args, options) {
     const [code, signal] = await once(child, 'close');
     if (interrupted) process.exit(code ?? 1);
     const command = [program, ...args].join(' ');
-    if (code !== 0) throw new StepFailed(`This ended with ${signal ?? `code ${code}`}: ${command}`);
+    if (code !== 0) throw new StepFailed(`${output}This ended with ${signal ?? `code ${code}`}: ${command}`);
   } finally {
     children.delete(child);
     process.off('SIGINT', forward).off('SIGTERM', forward);

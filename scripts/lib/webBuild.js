@@ -66,7 +66,7 @@ export function buildWeb() {
       // Built aside, so that a failed build leaves the last good one in place.
       const folder = inRepo('mobile/.expo/web-build');
       const workers = quick ? ['--max-workers', '2'] : [];
-      await runExpo(['export', '--platform', 'web', '--output-dir', folder, ...workers]);
+      await runExpo(['export', '--platform', 'web', '--output-dir', folder, ...workers], { stdio: 'pipe' });
       await rm(join(folder, 'metadata.json'));
       await writeServiceWorker(folder);
       await compress(folder, quick);
