@@ -1,8 +1,7 @@
 import { monthOf } from '../calendar';
 import { changedFields } from '../edits';
-import { billFields } from '../rows/money';
 import type { Bill, Fields } from '../rows/tables';
-import { checkWithAmount, suggestedDay, type Checked } from './drafts';
+import { suggestedDay, withAmount, type DraftReading } from './drafts';
 import { editableAmount } from './formatAmount';
 import type { Notation } from './notation';
 import { dueDateIn, monthSpan, type Schedule } from './occurrences';
@@ -56,9 +55,14 @@ function typedSchedule({ kind, dueDate, dueDay, startMonth, endMonth }: BillDraf
   return { kind, dueDate, dueDay: null, startMonth: dueDate ? monthOf(dueDate) : startMonth, endMonth: null };
 }
 
-export function checkBill(draft: BillDraft, notation: Notation): Checked<Fields<'bills'>> {
-  const values = { ...draft, ...typedSchedule(draft), note: draft.note.trim() || null };
-  return checkWithAmount(billFields, values, 'amountMinor', readAmount(draft.amountMinor, notation));
+export function readBillDraft(draft: BillDraft, notation: Notation): DraftReading<Fields<'bills'>> {
+  const rest = {
+    ...draft,
+    ...typedSchedule(draft),
+    name: draft.name.trim(),
+    note: draft.note.trim() || null,
+  };
+  return withAmount(readAmount(draft.amountMinor, notation), (amountMinor) => ({ ...rest, amountMinor }));
 }
 
 /** What was changed in the editor. A schedule goes whole, since half of one may not fit another member's half. */

@@ -1,9 +1,20 @@
 import { describe, expect, it } from 'vitest';
 
-import { billChanges, billDraft, checkBill, newBillDraft } from './billDraft';
-import { categoryDraft, checkCategory, checkExpense, expenseDraft } from './drafts';
+import { billFields, budgetCategoryFields, expenseFields } from '../rows/money';
+import { billChanges, billDraft, newBillDraft, readBillDraft } from './billDraft';
+import { categoryDraft, expenseDraft, readCategoryDraft, readExpenseDraft } from './drafts';
 import { notationFor } from './notation';
 import { category, expenseIn, monthlyBill, oneOffBill } from './samples.test-support';
+
+const checkBy = (read, schema) => (draft, notation) => {
+  const { fields, amountProblem } = read(draft, notation);
+  const issues = schema.safeParse(fields).error?.issues ?? [];
+  const problems = Object.fromEntries(issues.map(({ path, message }) => [path[0], message]));
+  return { fields, problems: { ...problems, amount: amountProblem } };
+};
+const checkBill = checkBy(readBillDraft, billFields);
+const checkCategory = checkBy(readCategoryDraft, budgetCategoryFields);
+const checkExpense = checkBy(readExpenseDraft, expenseFields);
 
 const euros = notationFor('EUR', 'de-DE');
 const typed = (values) => ({
@@ -28,7 +39,7 @@ describe('a bill draft', () => {
       checkBill(typed({ name: ' ', amountMinor: '0', dueDay: '32', endMonth: '2027-02' }), euros).problems,
     ).toEqual({
       name: 'required',
-      amountMinor: 'zero',
+      amount: 'zero',
       dueDay: 'dayOfMonth',
       endMonth: 'endBeforeStart',
     });
@@ -62,7 +73,7 @@ describe('a bill draft', () => {
 it('takes an empty limit or 0 as no limit, and refuses a negative one', () => {
   const check = (monthlyLimitMinor) => checkCategory({ name: 'Health', monthlyLimitMinor }, euros);
   expect(['', '0'].map((limit) => check(limit).fields.monthlyLimitMinor)).toEqual([0, 0]);
-  expect(check('-1').problems).toEqual({ monthlyLimitMinor: 'negative' });
+  expect(check('-1').problems).toEqual({ amount: 'negative' });
   expect(categoryDraft(category('Health', 0), euros).monthlyLimitMinor).toBe('');
 });
 
@@ -71,7 +82,7 @@ it('gives back an expense unchanged, and needs its amount and date', () => {
   const draft = expenseDraft(expense, euros);
   expect(expense).toMatchObject(checkExpense(draft, euros).fields);
   expect(checkExpense({ ...draft, amountMinor: '', date: null }, euros).problems).toEqual({
-    amountMinor: 'required',
+    amount: 'required',
     date: 'date',
   });
 });

@@ -1,36 +1,23 @@
-import type { z } from 'zod';
-
 import { monthOf } from '../calendar';
-import type { Rule } from '../rows/fields';
-import { budgetCategoryFields, expenseFields } from '../rows/money';
 import type { BudgetCategory, Expense, Fields } from '../rows/tables';
 import { editableAmount } from './formatAmount';
 import type { Notation } from './notation';
 import { readAmount, type AmountProblem, type AmountReading } from './readAmount';
 
-export type Problem = Rule | AmountProblem;
-
-/** A form's outcome: the row's fields, or what is wrong with each field that is. */
-export type Checked<Values> =
-  | { fields: Values; problems?: undefined }
-  | { fields?: undefined; problems: Partial<Record<keyof Values, Problem>> };
-
-/** Checks by the server's own schema, with the typed amount read into `amountField`. */
-export function checkWithAmount<Values>(
-  schema: z.ZodType<Values>,
-  values: object,
-  amountField: keyof Values,
-  amount: AmountReading,
-): Checked<Values> {
-  // A stand-in for an unreadable amount lets the other fields report at the same time.
-  const { data, error } = schema.safeParse({ ...values, [amountField]: amount.problem ? 1 : amount.minor });
-  if (data && !amount.problem) return { fields: data };
-  const problems: Partial<Record<keyof Values, Problem>> = {};
-  for (const { path, message } of error?.issues ?? [])
-    problems[path[0] as keyof Values] ??= message as Problem;
-  if (amount.problem) problems[amountField] = amount.problem;
-  return { problems };
+/** A form's text turned into a row's fields, ready for the row's schema. */
+export interface DraftReading<Values> {
+  fields: Values;
+  amountProblem?: AmountProblem;
 }
+
+/** An unreadable amount gets a stand-in, so that the schema can report on the other fields at the same time. */
+export const withAmount = <Values>(
+  amount: AmountReading,
+  fieldsFor: (minor: number) => Values,
+): DraftReading<Values> =>
+  amount.problem
+    ? { fields: fieldsFor(1), amountProblem: amount.problem }
+    : { fields: fieldsFor(amount.minor) };
 
 /** Today, or the first day of the month in view where that is another month. */
 export const suggestedDay = (viewed: string, today: string) =>
@@ -47,9 +34,12 @@ export const categoryDraft = (category: BudgetCategory | undefined, notation: No
 });
 
 /** An empty limit, like 0, means that none is set. */
-export function checkCategory(draft: CategoryDraft, notation: Notation): Checked<Fields<'budgetCategories'>> {
+export function readCategoryDraft(
+  draft: CategoryDraft,
+  notation: Notation,
+): DraftReading<Fields<'budgetCategories'>> {
   const limit = readAmount(draft.monthlyLimitMinor.trim() || '0', notation, { allowZero: true });
-  return checkWithAmount(budgetCategoryFields, draft, 'monthlyLimitMinor', limit);
+  return withAmount(limit, (monthlyLimitMinor) => ({ name: draft.name.trim(), monthlyLimitMinor }));
 }
 
 export interface ExpenseDraft {
@@ -69,7 +59,7 @@ export const expenseDraft = (
   note: expense.note ?? '',
 });
 
-export function checkExpense(draft: ExpenseDraft, notation: Notation): Checked<Fields<'expenses'>> {
-  const values = { ...draft, date: draft.date ?? '', note: draft.note.trim() || null };
-  return checkWithAmount(expenseFields, values, 'amountMinor', readAmount(draft.amountMinor, notation));
+export function readExpenseDraft(draft: ExpenseDraft, notation: Notation): DraftReading<Fields<'expenses'>> {
+  const rest = { ...draft, date: draft.date ?? '', note: draft.note.trim() || null };
+  return withAmount(readAmount(draft.amountMinor, notation), (amountMinor) => ({ ...rest, amountMinor }));
 }

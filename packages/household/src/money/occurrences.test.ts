@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { addDays, addMonths, dayInMonth } from '../calendar';
-import { billTotals, occurrencesIn } from './occurrences';
+import { billTotals, occurrencesIn, occursIn, periodsOfBill, periodsOfMonth } from './occurrences';
 import { lookUp, monthlyBill, oneOffBill, paymentFor } from './samples.test-support';
 import { countUrgent, findUnpaid, unpaidBefore, urgentAfter } from './unpaid';
 
@@ -140,6 +140,16 @@ describe('for any bills and payments', () => {
         const end = row.kind === 'one_off' ? row.startMonth : (row.endMonth ?? '9999-12');
         expect(months).toEqual(
           [...MONTHS, '2028-05'].filter((when) => when >= row.startMonth && when <= end),
+        );
+      }
+    }));
+
+  it("a month's periods hold each of its bills once", () =>
+    holds(({ bills }, today) => {
+      const viewed = today.slice(0, 7);
+      for (const row of bills.filter((candidate) => occursIn(candidate, viewed))) {
+        expect(periodsOfMonth(viewed).filter((period) => periodsOfBill(row).includes(period))).toHaveLength(
+          1,
         );
       }
     }));

@@ -33,6 +33,22 @@ export function occursIn(schedule: Schedule, month: string): boolean {
   return first <= month && (last === null || month <= last);
 }
 
+/** Bills that run for longer are looked at in every month. */
+const MOST_YEARS_FILED = 50;
+const ANY_TIME = 'any';
+
+/** Where a bill is filed: under its one month, under each of its years, or as going on at any time. */
+export function periodsOfBill(schedule: Schedule): string[] {
+  const [first, last] = monthSpan(schedule);
+  if (first === last) return [first];
+  const years = parseInt(last ?? '9999') - parseInt(first) + 1;
+  if (last === null || years > MOST_YEARS_FILED) return [ANY_TIME];
+  return Array.from({ length: years }, (_, index) => String(parseInt(first) + index));
+}
+
+/** The periods that hold every bill of a month, so that finding them never reads other years. */
+export const periodsOfMonth = (month: string) => [month, String(parseInt(month)), ANY_TIME] as const;
+
 export const dueDateIn = ({ kind, dueDate, dueDay }: Schedule, month: string) =>
   kind === 'one_off' && dueDate ? dueDate : dayInMonth(month, dueDay ?? 1);
 
