@@ -1,4 +1,5 @@
-export * from './requestError';
+export { createClient } from './createClient';
+export { RequestError, type FailureCode } from './requestError';
 export type * from './types/client';
 export type * from './types/platform';
 export type * from './types/replica';

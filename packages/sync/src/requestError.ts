@@ -13,3 +13,10 @@ export class RequestError extends Error {
     this.name = 'RequestError';
   }
 }
+
+/** The server itself said no, so the request is known to have changed nothing. */
+export const isRefusal = (error: unknown): error is RequestError =>
+  error instanceof RequestError &&
+  error.code !== 'not_the_api' &&
+  error.status !== null &&
+  error.status < 500;

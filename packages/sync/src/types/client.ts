@@ -17,6 +17,8 @@ export type Notice =
   /** Removed by someone else; leaving gives no notice. */
   | { kind: 'removed'; familyName: string; unsentActions: number }
   | { kind: 'storageFailed' }
+  /** Unsent actions whose stored entries could not be read. Everything else is fetched again. */
+  | { kind: 'changesDamaged'; actions: number }
   /** Another member deleted a list that this device had just added to. */
   | { kind: 'addedToDeletedList'; listId: string };
 

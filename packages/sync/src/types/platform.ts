@@ -1,3 +1,6 @@
+import type { FamilyNudge } from '@family-organizer/household';
+import type { AxiosAdapter } from 'axios';
+
 /** AsyncStorage on a phone, IndexedDB in a browser. A write of several keys need not be atomic. */
 export interface KeyValueStorage {
   keys(): Promise<readonly string[]>;
@@ -16,4 +19,32 @@ export interface Clock {
 export interface TabChannel {
   post(message: string): void;
   listen(onMessage: (message: string) => void): () => void;
+}
+
+export interface NudgeListener {
+  /** Asked for at each attempt to connect. */
+  accessToken(): string;
+  onNudge(nudge?: FamilyNudge): void;
+  /** The socket opened or closed, so nudges may have been missed. */
+  onConnectionChange(): void;
+}
+
+export interface NudgeChannel {
+  /** Connects again if the server refused or closed the socket. */
+  reopen(): void;
+  close(): void;
+}
+
+/** The wire to one server. Tokens, timeouts and retries are the engine's own work, whatever the wire. */
+export interface Transport {
+  adapter: AxiosAdapter;
+  listen(listener: NudgeListener): NudgeChannel;
+}
+
+export interface Platform {
+  storage: KeyValueStorage;
+  newId(): string;
+  clock?: Clock;
+  tabs?: TabChannel;
+  connect?(serverUrl: string): Transport;
 }

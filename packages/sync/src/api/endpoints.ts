@@ -1,0 +1,69 @@
+import type {
+  AccountAnswer,
+  Change,
+  InvitationPreview,
+  JoinAnswer,
+  PullAnswer,
+  PushAnswer,
+  ServerInfo,
+  SessionAnswer,
+} from '@family-organizer/household';
+
+import type { Http } from './http';
+
+// A POST always carries a body, since some HTTP stacks label an empty one as a form.
+const post = (url: string, data: object = {}) => ({ method: 'POST', url, data });
+const patch = (url: string, data: object) => ({ method: 'PATCH', url, data });
+
+const hasUser = (body: Partial<AccountAnswer>) => body.user;
+
+/** The calls that need no session. */
+export function openEndpoints(http: Http) {
+  return {
+    server: () => http<ServerInfo>({ url: '/server' }, (body) => body.product === 'family-organizer'),
+    session: (way: 'signup' | 'login' | 'apple' | 'refresh', body: object) =>
+      http<SessionAnswer>(post(`/auth/${way}`, body), (answer) => answer.refreshToken && answer.user),
+    logout: (refreshToken: string) => http<void>(post('/auth/logout', { refreshToken })),
+  };
+}
+
+export interface PullQuery {
+  since?: string;
+  membershipId?: string;
+  withPeople?: 1;
+}
+
+export function signedEndpoints(http: Http) {
+  const member = (familyId: string, userId: string) => `/families/${familyId}/members/${userId}`;
+  return {
+    account: () => http({ url: '/account' }, hasUser),
+    updateProfile: (body: object) => http(patch('/account', body), hasUser),
+    changePassword: (body: object) => http<void>(post('/account/password', body)),
+    linkApple: (body: object) => http(post('/account/apple', body), hasUser),
+    signOutElsewhere: () => http<void>(post('/account/logout-others')),
+    deleteAccount: (body: object) => http<void>(post('/account/delete', body)),
+
+    createFamily: (body: object) => http<JoinAnswer>(post('/families', body)),
+    preview: (code: string) =>
+      http<InvitationPreview>(post('/families/preview', { code }), (body) => body.familyName),
+    join: (code: string) => http<JoinAnswer>(post('/families/join', { code })),
+    renameFamily: (familyId: string, name: string) => http(patch(`/families/${familyId}`, { name })),
+    regenerateCode: (familyId: string) => http(post(`/families/${familyId}/invite/regenerate`)),
+    addChild: (familyId: string, body: object) => http(post(`/families/${familyId}/members`, body)),
+    updateMember: (familyId: string, userId: string, body: object) =>
+      http(patch(member(familyId, userId), body)),
+    removeMember: (familyId: string, userId: string, signal?: AbortSignal) =>
+      http({ method: 'DELETE', url: member(familyId, userId), signal }),
+
+    pull: (params: PullQuery, signal?: AbortSignal) =>
+      http<PullAnswer>({ url: '/sync/pull', params, signal }, (body) => body.epoch && body.changes),
+    push: (changes: Change[], params: { membershipId?: string; epoch?: string }, signal?: AbortSignal) =>
+      http<PushAnswer>(
+        { ...post('/sync/push', changes), params, signal },
+        (body) => body.results?.length === changes.length,
+      ),
+  };
+}
+
+export type OpenApi = ReturnType<typeof openEndpoints>;
+export type Api = ReturnType<typeof signedEndpoints>;

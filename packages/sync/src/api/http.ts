@@ -1,0 +1,67 @@
+import { PROTOCOL_HEADER, PROTOCOL_VERSION, type ErrorBody } from '@family-organizer/household';
+import axios, { type AxiosInstance, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+
+import { RequestError } from '../requestError';
+import type { Clock, Transport } from '../types/platform';
+import { withDeadline } from './withDeadline';
+
+export interface Credentials {
+  accessToken(): string;
+  /** Resolves once there is a newer token than the one refused. */
+  renew(refused: string): Promise<void>;
+}
+
+/** Makes one call. `isAnswer` tells the API's own answer from, say, a shop's Wi-Fi login page. */
+export type Http = <Answer>(
+  request: AxiosRequestConfig,
+  isAnswer?: (body: Partial<Answer>) => unknown,
+) => Promise<Answer>;
+
+const isObject = (body: unknown): body is object => typeof body === 'object' && body !== null;
+
+function refusalIn({ status, data }: AxiosResponse): RequestError {
+  const { error, message }: Partial<ErrorBody> = isObject(data) ? data : {};
+  return typeof error === 'string' && /^[a-z_]+$/.test(error) && typeof message === 'string'
+    ? new RequestError(error, status, message)
+    : new RequestError('not_the_api', status);
+}
+
+/** Signs each request, and after a 401 renews the token and repeats the request once. */
+function authorize(client: AxiosInstance, credentials: Credentials) {
+  const repeater = client.create({});
+  for (const instance of [client, repeater]) {
+    instance.interceptors.request.use((config) => {
+      config.headers.Authorization = `Bearer ${credentials.accessToken()}`;
+      return config;
+    }, null);
+  }
+  client.interceptors.response.use(async (response) => {
+    if (response.status !== 401 || refusalIn(response).code !== 'invalid_token') return response;
+    await credentials.renew(String(response.config.headers.Authorization).replace('Bearer ', ''));
+    return repeater.request(response.config);
+  });
+}
+
+export function createHttp(
+  serverUrl: string,
+  transport: Transport,
+  clock: Clock,
+  credentials?: Credentials,
+): Http {
+  const client = axios.create({
+    baseURL: serverUrl,
+    adapter: withDeadline(transport.adapter, clock),
+    headers: { [PROTOCOL_HEADER]: PROTOCOL_VERSION },
+    validateStatus: null,
+    proxy: false,
+  });
+  if (credentials) authorize(client, credentials);
+
+  return async (request, isAnswer) => {
+    const response = await client.request(request);
+    const { status, data } = response;
+    if (status >= 300) throw refusalIn(response);
+    if (isAnswer ? isObject(data) && isAnswer(data) : status === 204 || isObject(data)) return data;
+    throw new RequestError('not_the_api', status);
+  };
+}

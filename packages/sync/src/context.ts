@@ -1,0 +1,17 @@
+import type { Notice } from './types/client';
+import type { Clock, KeyValueStorage } from './types/platform';
+
+/** What one browser tab tells the others. The data itself always travels through storage. */
+export type TabMessage =
+  | { about: 'session' }
+  | { about: 'records'; scope: string }
+  | { about: 'erased'; scope: string; notice?: Notice };
+
+/** What every part of one client is handed. */
+export interface Context {
+  storage: KeyValueStorage;
+  clock: Clock;
+  newId(): string;
+  notify(notice: Notice): void;
+  tellTabs(message: TabMessage): void;
+}

@@ -1,0 +1,46 @@
+import { networkTransport } from './api/networkTransport';
+import type { Context, TabMessage } from './context';
+import { accountCalls } from './session/accountCalls';
+import { Device } from './session/Device';
+import { familyCalls } from './session/familyCalls';
+import { systemClock } from './systemClock';
+import type { Client, Notice } from './types/client';
+import type { Platform } from './types/platform';
+
+export function createClient(platform: Platform): Client {
+  const { storage, newId, tabs, clock = systemClock, connect = networkTransport } = platform;
+  const listeners = new Set<(notice: Notice) => void>();
+  const context: Context = {
+    storage,
+    clock,
+    newId,
+    notify: (notice) => listeners.forEach((listener) => listener(notice)),
+    tellTabs: (message) => tabs?.post(JSON.stringify(message)),
+  };
+  const device = new Device(context, connect);
+  let stopListening: (() => void) | undefined;
+
+  return {
+    state: device.state,
+    account: accountCalls(device),
+    family: familyCalls(device),
+    start() {
+      stopListening ??= tabs?.listen((message) => device.onTabMessage(JSON.parse(message) as TabMessage));
+      return device.load();
+    },
+    stop() {
+      stopListening?.();
+      device.stop();
+    },
+    setForeground(foreground) {
+      device.setForeground(foreground);
+      // A tab that the browser had frozen has missed what the others said.
+      if (foreground && tabs) void device.load().then(() => device.signedIn?.family?.catchUp());
+    },
+    networkChanged: () => device.signedIn?.networkChanged(),
+    onNotice(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+  };
+}

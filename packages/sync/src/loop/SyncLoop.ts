@@ -1,0 +1,160 @@
+import type { FamilyNudge } from '@family-organizer/household';
+
+import type { Context } from '../context';
+import type { Ledger } from '../replica/Ledger';
+import type { ReplicaOptions } from '../replica/openReplica';
+import { instantAt, type ServerTime } from '../replica/ServerTime';
+import { RequestError } from '../requestError';
+import type { ServerRows } from '../rows/tableMaps';
+import type { NudgeChannel } from '../types/platform';
+import type { Connection, PendingChange } from '../types/replica';
+import { Interrupted, type Line } from './Line';
+import { Puller } from './Puller';
+import { Forbidden, Pusher } from './Pusher';
+import { Scheduler } from './Scheduler';
+
+interface Hooks extends Pick<ReplicaOptions, 'listen' | 'onRemoved'> {
+  onSent(changes: readonly PendingChange[]): void;
+}
+
+const WIFI_LOGIN_REQUIRED = 511;
+
+function connectionAfter(error: unknown): Connection {
+  if (!(error instanceof RequestError)) return 'serverError';
+  const { code, status } = error;
+  if (code === 'app_outdated') return 'appOutdated';
+  if (code === 'unknown_membership') return 'unknownMembership';
+  if (code !== 'unreachable' && code !== 'not_the_api') return 'serverError';
+  const overloaded = status !== null && (status === 429 || status >= 500) && status !== WIFI_LOGIN_REQUIRED;
+  return overloaded ? 'serverError' : 'offline';
+}
+
+/** A refusal that a pull explains. */
+const needsPull = (error: unknown) =>
+  error instanceof Forbidden || (error instanceof RequestError && error.code === 'old_epoch');
+
+/**
+ * Decides when to push and pull. Rounds run one at a time, but an edit does not wait for one: rows merge by
+ * their `syncedAt`, so a push may safely overtake a slow pull.
+ */
+export class SyncLoop {
+  private readonly scheduler: Scheduler;
+  private readonly pusher: Pusher;
+  private readonly puller: Puller;
+  private nudges: NudgeChannel | null = null;
+  private stopped = false;
+
+  constructor(
+    { clock, newId }: Context,
+    private readonly ledger: Ledger,
+    private readonly line: Line,
+    private readonly time: ServerTime,
+    private readonly hooks: Hooks,
+  ) {
+    this.scheduler = new Scheduler(clock, () => this.round());
+    this.puller = new Puller(ledger, line, newId);
+    this.pusher = new Pusher(ledger, line, () => !this.puller.restoring, hooks.onSent);
+    line.onAnswer = () => {
+      if (this.connection === 'connecting' || this.connection === 'offline') ledger.setConnection('online');
+    };
+  }
+
+  start(foreground: boolean) {
+    this.nudges = this.hooks.listen({
+      onNudge: (nudge) => this.onNudge(nudge),
+      onConnectionChange: () => void this.syncNow(),
+    });
+    if (!foreground) this.scheduler.setForeground(false);
+    void this.syncNow();
+  }
+
+  syncNow(): Promise<void> {
+    return this.scheduler.wake();
+  }
+
+  /** With no signal every edit is worth a try, but a server that asked for a rest gets it. */
+  pushSoon() {
+    if (!this.mayAsk) return;
+    this.pusher.push().then(
+      (sent) => {
+        if (sent && this.scheduler.backingOff) void this.syncNow();
+      },
+      (error: unknown) => {
+        if (error instanceof Interrupted) return;
+        if (needsPull(error)) return void this.syncNow();
+        this.ledger.setConnection(connectionAfter(error));
+        this.scheduler.noteFailure();
+      },
+    );
+  }
+
+  setForeground(foreground: boolean) {
+    this.scheduler.setForeground(foreground);
+    if (!foreground) this.time.save();
+  }
+
+  /** Requests made on the old network may hang until they time out, so they are not waited for. */
+  networkChanged() {
+    this.line.interrupt();
+    void this.syncNow();
+  }
+
+  stop() {
+    this.stopped = true;
+    this.scheduler.stop();
+    this.line.close();
+    this.nudges?.close();
+  }
+
+  private get connection(): Connection {
+    return this.ledger.status.getState().connection;
+  }
+
+  private get mayAsk(): boolean {
+    return ['connecting', 'online', 'offline'].includes(this.connection);
+  }
+
+  /** A nudge that carries its rows saves the round trip of a pull. */
+  private onNudge(nudge: FamilyNudge | undefined) {
+    const { copy } = this.ledger;
+    const ours = nudge?.epoch === copy.epoch && nudge?.familyId === this.line.member.familyId;
+    if (ours && !this.puller.restoring) {
+      const { since, cursor, changes } = nudge;
+      if (changes) this.ledger.receive({ rows: changes as ServerRows, spans: [[since, cursor]] });
+      if (copy.cursor >= cursor && this.connection === 'online') return;
+    }
+    if (this.connection !== 'serverError') void this.syncNow();
+  }
+
+  private async round(): Promise<boolean> {
+    try {
+      const result = await this.exchange();
+      if (result === 'removed') await this.hooks.onRemoved();
+      if (this.stopped) return true;
+      if (result === 'inStep') this.time.lastSyncedAt = instantAt(this.time.now());
+      this.ledger.setConnection(result === 'inStep' ? 'online' : 'awaitingAdmin');
+      this.nudges?.reopen();
+      return true;
+    } catch (error) {
+      if (error instanceof Interrupted) return true;
+      if (!needsPull(error)) this.ledger.setConnection(connectionAfter(error));
+      return false;
+    }
+  }
+
+  private async exchange() {
+    let failure: unknown;
+    try {
+      await this.pusher.push();
+    } catch (error) {
+      if (!(error instanceof Interrupted)) failure = error;
+      if (failure && connectionAfter(failure) === 'offline') throw failure;
+    }
+    // A server that cannot write, because its disk is full, can still be read.
+    const result = await this.puller.pull();
+    if (result !== 'inStep') return result;
+    if (failure instanceof Forbidden) failure.rejectBatch();
+    else if (failure && !needsPull(failure)) throw failure;
+    return (await this.pusher.push()) ? this.puller.pull() : result;
+  }
+}

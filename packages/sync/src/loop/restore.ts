@@ -1,0 +1,67 @@
+import { describeTable, PUSHED_TABLES, type Membership, type PushedRow } from '@family-organizer/household';
+
+import type { Member } from '../replica/createReplica';
+import { rowsInResults } from '../replica/Ledger';
+import type { ServerCopy } from '../rows/ServerCopy';
+import { fieldsOf, type ServerRow } from '../rows/tableMaps';
+import type { PendingChange, Setback } from '../types/replica';
+import { firstBatch, sendBatch } from './batches';
+import type { Line } from './Line';
+
+type HeldRow = PushedRow & ServerRow;
+
+/** The people whom a restore has put back in the family although this device knew that they were gone. */
+export function revivedMembers(held: ServerCopy, restored: ServerCopy, { membershipId }: Member) {
+  const active = (id: string) => {
+    const membership = restored.tables.memberships.get(id) as Membership | undefined;
+    return membership?.removedAt === null ? membership : undefined;
+  };
+  return {
+    userIds: held.endedMemberships().flatMap((id) => active(id)?.userId ?? []),
+    mayRemove: active(membershipId)?.role === 'admin',
+  };
+}
+
+function isNewer(row: HeldRow, theirs: HeldRow | undefined): boolean {
+  if (!theirs) return true;
+  return row.updatedAt === theirs.updatedAt
+    ? row.syncedAt > theirs.syncedAt
+    : row.updatedAt > theirs.updatedAt;
+}
+
+/** Whole rows and tombstones at their old stamps, parents first. */
+function missingChanges(held: ServerCopy, restored: ServerCopy, newId: () => string): PendingChange[] {
+  return PUSHED_TABLES.flatMap((table) => {
+    const fields = [...Object.keys(describeTable(table).fields.shape), 'createdBy', 'createdAt'];
+    return ([...held.tables[table].values()] as HeldRow[]).flatMap((row): PendingChange[] => {
+      const theirs = restored.tables[table].get(row.id) as HeldRow | undefined;
+      if (!isNewer(row, theirs)) return [];
+      const payload = Object.fromEntries(fields.map((field) => [field, fieldsOf(row)[field]]));
+      const op = row.deletedAt ? 'delete' : 'upsert';
+      return [{ id: newId(), table, rowId: row.id, op, payload, updatedAt: row.updatedAt, creates: !theirs }];
+    });
+  });
+}
+
+/**
+ * Sends a restored server what it has lost, and returns what it refused. The device's own copy is not touched,
+ * so after a crash this simply happens again.
+ */
+export async function giveBack(line: Line, held: ServerCopy, restored: ServerCopy, newId: () => string) {
+  const refused: Setback[] = [];
+  for (let rest = missingChanges(held, restored, newId); rest.length > 0;) {
+    const batch = firstBatch(rest);
+    await sendBatch(line, restored.epoch!, batch, (changes, { results }) => {
+      restored.merge({ rows: rowsInResults(changes, results), spans: [] });
+      results.forEach((result, index) => {
+        const change = changes[index]!;
+        if (result.status === 'rejected' && change.op === 'upsert') {
+          refused.push({ kind: 'rejected', change, lastError: result.reason });
+        }
+      });
+    });
+    rest = rest.slice(batch.length);
+  }
+  restored.merge({ rows: {}, spans: [], ended: held.endedMemberships() });
+  return refused;
+}

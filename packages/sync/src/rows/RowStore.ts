@@ -1,0 +1,65 @@
+import { sameValue, type Rows, type TableName } from '@family-organizer/household';
+
+import type { RowIndex, ShownRows } from '../types/rows';
+import { Grouping, type RowSwap } from './Grouping';
+import { addTo, fieldsOf, isLive, perTable, type Row, type RowRef, type TableMaps } from './tableMaps';
+
+function looksTheSame(a: Row, b: Row): boolean {
+  const [before, after] = [fieldsOf(a), fieldsOf(b)];
+  for (const field in after) {
+    if (field !== 'syncedAt' && !sameValue(before[field], after[field])) return false;
+  }
+  return true;
+}
+
+export class RowStore implements ShownRows {
+  private readonly groupings = perTable(() => new Map<object, Grouping>());
+  private readonly listeners = new Set<() => void>();
+
+  constructor(private readonly tables: TableMaps<Row>) {}
+
+  get = <Table extends TableName>(table: Table, id: string) =>
+    this.tables[table].get(id) as Rows[Table] | undefined;
+
+  select = <Table extends TableName>(index: RowIndex<Table>, key = '') =>
+    this.grouping(index).group(key) as readonly Rows[Table][];
+
+  groupKeys = <Table extends TableName>(index: RowIndex<Table>) => this.grouping(index).keys();
+
+  all = <Table extends TableName>(table: Table) =>
+    [...this.tables[table].values()].filter(isLive) as Rows[Table][];
+
+  subscribe = (listener: () => void) => {
+    this.listeners.add(listener);
+    return () => void this.listeners.delete(listener);
+  };
+
+  /** Looks the rows up again, and tells the listeners once if any of them looks different. */
+  refresh(refs: Iterable<RowRef>, lookUp: (ref: RowRef) => Row | undefined) {
+    const swaps = new Map<TableName, RowSwap[]>();
+    for (const ref of refs) {
+      const rows = this.tables[ref.table];
+      const before = rows.get(ref.rowId);
+      const after = lookUp(ref);
+      if (before === after || (before && after && looksTheSame(before, after))) continue;
+      if (after) rows.set(ref.rowId, after);
+      else rows.delete(ref.rowId);
+      addTo(swaps, ref.table, { before, after });
+    }
+    for (const [table, swapped] of swaps) {
+      for (const grouping of this.groupings[table].values()) grouping.update(swapped);
+    }
+    if (swaps.size > 0) for (const listener of [...this.listeners]) listener();
+  }
+
+  /** An index costs nothing until a screen first asks for it. */
+  private grouping<Table extends TableName>(index: RowIndex<Table>): Grouping {
+    const groupings = this.groupings[index.table];
+    let grouping = groupings.get(index);
+    if (!grouping) {
+      grouping = new Grouping(index as RowIndex<TableName>, this.tables[index.table].values());
+      groupings.set(index, grouping);
+    }
+    return grouping;
+  }
+}

@@ -1,0 +1,156 @@
+import type { Api } from '../api/endpoints';
+import type { Context } from '../context';
+import { Scheduler } from '../loop/Scheduler';
+import { openReplica, type OpenReplica, type ReplicaOptions } from '../replica/openReplica';
+import { isRefusal } from '../requestError';
+import { erase, replicaScope, storedPlace, type Place } from '../storage/layout';
+import type { Notice } from '../types/client';
+
+export interface Account extends Pick<ReplicaOptions, 'listen'> {
+  userId: string;
+  scope: string;
+  api: Api;
+}
+
+/** A signed-in user on this device: in a family, or watching for one that they join on another device. */
+export class SignedIn {
+  family: OpenReplica | null = null;
+  private leaving = false;
+  private search: Scheduler | null = null;
+  private foreground = true;
+  private started = false;
+  private stopped = false;
+  /** Opening and erasing a replica take turns. */
+  private moving: Promise<unknown> = Promise.resolve();
+  private moves = 0;
+
+  constructor(
+    private readonly context: Context,
+    readonly account: Account,
+    private readonly onChange: () => void,
+  ) {}
+
+  /** Opens the family that the device holds, if it holds one. */
+  async load() {
+    const place = await storedPlace(this.context.storage, this.account.scope);
+    if (place) await this.move(() => this.enter(place));
+  }
+
+  start(foreground: boolean) {
+    this.foreground = foreground;
+    this.started = true;
+    this.resume();
+  }
+
+  /** Asks the server which family the user is in, and opens it. */
+  async findFamily() {
+    await this.moving;
+    if (this.family) return;
+    const { moves } = this;
+    const askedAt = this.context.clock.now();
+    const answer = await this.account.api.pull({ withPeople: 1 });
+    const { removed, membershipId, familyId } = answer;
+    if (removed || !membershipId || !familyId) return;
+    await this.move(async () => {
+      if (moves === this.moves) await this.enter({ membershipId, familyId }, { answer, askedAt });
+    });
+  }
+
+  /** Never rejects. */
+  sync(): Promise<void> {
+    return this.family?.replica.syncNow() ?? this.findFamily().catch(() => {});
+  }
+
+  /** Makes a call that ends the membership, which is then no news to the user even if its answer is lost. */
+  async depart(call: () => Promise<unknown>) {
+    this.leaving = true;
+    try {
+      await call();
+    } catch (error) {
+      if (isRefusal(error)) this.leaving = false;
+      throw error;
+    }
+  }
+
+  /** Wipes the device's copy of a family. Answers that are still on their way find nothing to land in. */
+  dropFamily(family: OpenReplica, notice?: Notice, { tellTabs = true } = {}): Promise<void> {
+    return this.move(async () => {
+      if (this.family !== family) return;
+      const { scope } = family;
+      this.moves++;
+      await family.close();
+      await erase(this.context.storage, scope).catch(() => this.context.notify({ kind: 'storageFailed' }));
+      this.family = null;
+      this.leaving = false;
+      this.resume();
+      if (notice) this.context.notify(notice);
+      if (tellTabs) this.context.tellTabs({ about: 'erased', scope, notice });
+    });
+  }
+
+  setForeground(foreground: boolean) {
+    this.foreground = foreground;
+    (this.family?.loop ?? this.search)?.setForeground(foreground);
+  }
+
+  networkChanged() {
+    this.family?.loop.networkChanged();
+    void this.search?.wake();
+  }
+
+  /** Resolves once nothing more will be written. */
+  async stop() {
+    this.stopped = true;
+    this.search?.stop();
+    this.family?.loop.stop();
+    await this.move(async () => this.family?.close());
+  }
+
+  private move(step: () => Promise<void>): Promise<void> {
+    const moved = this.moving.then(step);
+    this.moving = moved.catch(() => {});
+    return moved;
+  }
+
+  private async enter(place: Place, firstPage?: ReplicaOptions['firstPage']) {
+    if (this.stopped) return;
+    const { userId, api, listen } = this.account;
+    const family: OpenReplica = await openReplica(this.context, {
+      member: { userId, ...place },
+      scope: replicaScope(this.account.scope, place),
+      api,
+      listen,
+      firstPage,
+      onRemoved: () => this.dropFamily(family, this.leaving ? undefined : removalNotice(family)),
+    });
+    this.moves++;
+    this.family = family;
+    this.resume();
+  }
+
+  private resume() {
+    if (!this.started || this.stopped) return;
+    this.search?.stop();
+    this.search = null;
+    if (this.family) {
+      this.family.loop.start(this.foreground);
+    } else {
+      this.search = new Scheduler(this.context.clock, () =>
+        this.findFamily().then(
+          () => true,
+          () => false,
+        ),
+      );
+      this.search.setForeground(this.foreground);
+    }
+    this.onChange();
+  }
+}
+
+function removalNotice({ replica }: OpenReplica): Notice {
+  return {
+    kind: 'removed',
+    familyName: replica.rows.get('families', replica.familyId)?.name ?? '',
+    unsentActions: replica.status.getState().pending.length,
+  };
+}

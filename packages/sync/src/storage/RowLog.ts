@@ -1,0 +1,124 @@
+import { ServerCopy, type Delivery } from '../rows/ServerCopy';
+import { joinSpans, reachOf } from '../rows/spans';
+import { countRows, decodeRows, encodeRows, type RowRecord } from './rowRecords';
+import type { FoundRecord, Shelf } from './Shelf';
+
+const SMALL_RECORD_ROWS = 200;
+const SMALL_RECORDS = 64;
+/** The log is rewritten once it is half as large again as the rows that it describes. */
+const isWasteful = (stored: number, held: number) => stored > held * 1.5 + 500;
+
+interface Entry {
+  size: number;
+  /** Kept for small records, so that they can be folded into one without reading them back. */
+  deliveries?: Delivery[];
+}
+
+/** After a crash in the middle of a restore there are two. Either would heal; the fuller one shows more. */
+function leadingEpoch(records: readonly RowRecord[]): string | null {
+  const reach = (epoch: string) =>
+    reachOf(
+      joinSpans(records.flatMap((r) => (r.epoch === epoch ? r.deliveries.flatMap((d) => d.spans) : []))),
+    );
+  const epochs = [...new Set(records.flatMap((record) => record.epoch ?? []))];
+  return epochs.sort((a, b) => (reach(a) < reach(b) ? 1 : -1))[0] ?? null;
+}
+
+/** The server's rows in storage: a journal of deliveries, folded now and then. Call one write at a time. */
+export class RowLog {
+  private readonly entries = new Map<string, Entry>();
+  /** Records that count for nothing and wait to be removed. */
+  private readonly void = new Set<string>();
+
+  constructor(
+    private readonly shelf: Shelf,
+    private readonly newId: () => string,
+  ) {}
+
+  load(found: readonly FoundRecord[]): ServerCopy {
+    const records = found.map(decodeRows);
+    const replaced = new Set(records.flatMap((record) => record.replaces));
+    const current = records.filter((record) => !replaced.has(record.name));
+    const copy = new ServerCopy(leadingEpoch(current));
+    for (const record of records) {
+      if (replaced.has(record.name) || record.epoch !== copy.epoch) this.void.add(record.name);
+      else for (const delivery of this.track(record)) copy.merge(delivery);
+    }
+    return copy;
+  }
+
+  /** Takes in another tab's work. A tab that is in another epoch is left to itself. */
+  absorb(found: readonly FoundRecord[], gone: readonly string[], epoch: string | null): Delivery[] {
+    for (const name of gone) this.entries.delete(name);
+    return found
+      .map(decodeRows)
+      .flatMap((record) => (record.whole && record.epoch === epoch ? this.track(record) : []));
+  }
+
+  /** The name is chosen once, so that a write that is tried again leaves nothing behind. */
+  prepareAppend(epoch: string, delivery: Delivery): () => Promise<void> {
+    const name = `rows/${this.newId()}`;
+    return () => this.write(name, epoch, delivery, []);
+  }
+
+  /** Writes the copy in place of every record, those of an earlier epoch included. */
+  prepareRewrite(copy: ServerCopy): () => Promise<void> {
+    const name = `rows/${this.newId()}`;
+    return () => this.write(name, copy.epoch!, copy.whole(), [...this.entries.keys()]);
+  }
+
+  /** Keeps a cold start to a few large reads. It is only housekeeping, so a failure loses nothing. */
+  async tidy(copy: ServerCopy) {
+    const entries = [...this.entries];
+    const small = entries.filter(([, entry]) => entry.deliveries);
+    const stored = entries.reduce((sum, [, entry]) => sum + entry.size, 0);
+    const name = () => `rows/${this.newId()}`;
+    if (isWasteful(stored, copy.size)) {
+      await this.fold(name(), copy.epoch!, copy.whole(), entries);
+    } else if (small.length > SMALL_RECORDS) {
+      await this.fold(name(), copy.epoch!, merged(small), small);
+    } else if (this.void.size > 0) {
+      await this.removeVoid();
+    }
+  }
+
+  private async fold(name: string, epoch: string, delivery: Delivery, folded: [string, Entry][]) {
+    const names = folded.map(([replaced]) => replaced);
+    try {
+      await this.write(name, epoch, delivery, names);
+    } catch (error) {
+      if (!this.entries.has(name)) await this.shelf.remove([name]);
+      throw error;
+    }
+  }
+
+  private async write(name: string, epoch: string, delivery: Delivery, replaced: string[]) {
+    const others = replaced.filter((other) => other !== name);
+    const replaces = others.length > 0 ? [...others, ...this.void] : undefined;
+    await this.shelf.write([{ name, parts: encodeRows({ ...delivery, epoch, replaces }) }]);
+    this.track({ name, deliveries: [delivery] });
+    for (const other of others) {
+      this.entries.delete(other);
+      this.void.add(other);
+    }
+    if (others.length > 0) await this.removeVoid();
+  }
+
+  private async removeVoid() {
+    await this.shelf.remove([...this.void]);
+    this.void.clear();
+  }
+
+  private track({ name, deliveries }: Pick<RowRecord, 'name' | 'deliveries'>): Delivery[] {
+    const size = deliveries.reduce((sum, delivery) => sum + countRows(delivery), 0);
+    this.entries.set(name, { size, deliveries: size < SMALL_RECORD_ROWS ? deliveries : undefined });
+    return deliveries;
+  }
+}
+
+/** Several deliveries as one, with each row once. */
+function merged(entries: [string, Entry][]): Delivery {
+  const copy = new ServerCopy(null);
+  for (const [, { deliveries = [] }] of entries) for (const delivery of deliveries) copy.merge(delivery);
+  return copy.whole();
+}

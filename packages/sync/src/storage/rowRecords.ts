@@ -1,0 +1,51 @@
+import { TABLE_NAMES, type TableName } from '@family-organizer/household';
+
+import type { Delivery } from '../rows/ServerCopy';
+import { addTo, type ServerRow } from '../rows/tableMaps';
+import { splitToFit, type FoundRecord } from './Shelf';
+
+interface RowPart extends Delivery {
+  epoch: string;
+  /** Records whose rows this one holds. They are void from the moment that it is whole. */
+  replaces?: readonly string[];
+}
+
+export interface RowRecord {
+  name: string;
+  epoch: string | undefined;
+  deliveries: Delivery[];
+  replaces: readonly string[];
+  whole: boolean;
+}
+
+export const countRows = ({ rows }: Delivery) =>
+  TABLE_NAMES.reduce((sum, table) => sum + (rows[table]?.length ?? 0), 0);
+
+export function encodeRows({ rows, ...head }: RowPart): string[] {
+  const entries = TABLE_NAMES.flatMap((table) => (rows[table] ?? []).map((row) => ({ table, row })));
+  return splitToFit(entries, (some) => {
+    const tables = new Map<TableName, ServerRow[]>();
+    for (const { table, row } of some) addTo(tables, table, row);
+    return { ...head, rows: Object.fromEntries(tables) };
+  });
+}
+
+const isRowPart = (part: Partial<RowPart> | undefined): part is RowPart =>
+  typeof part?.epoch === 'string' &&
+  Array.isArray(part.spans) &&
+  typeof part.rows === 'object' &&
+  part.rows !== null &&
+  Object.values(part.rows).every(Array.isArray);
+
+/** The readable rows of a broken record still count, but not its spans, so the rest is fetched again. */
+export function decodeRows({ name, parts, allThere }: FoundRecord): RowRecord {
+  const readable = parts.filter(isRowPart);
+  const whole = allThere && readable.length === parts.length;
+  return {
+    name,
+    whole,
+    epoch: readable[0]?.epoch,
+    deliveries: whole ? readable : readable.map(({ rows, ended }) => ({ rows, ended, spans: [] })),
+    replaces: (whole && readable[0]?.replaces) || [],
+  };
+}

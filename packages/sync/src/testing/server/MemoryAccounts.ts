@@ -1,0 +1,75 @@
+import { AVATAR_COLORS, type SessionAnswer, type User } from '@family-organizer/household';
+
+import { refuse } from './refusals';
+
+export interface MemoryAccount {
+  user: User;
+  password: string | null;
+  /** The stand-in takes any identity token, and knows an Apple user by it. */
+  apple: string | null;
+}
+
+export class MemoryAccounts {
+  readonly byId = new Map<string, MemoryAccount>();
+  /** From refresh token to user. An access token is its refresh token and a generation. */
+  private readonly sessions = new Map<string, string>();
+  private generation = 0;
+
+  constructor(
+    private readonly newId: () => string,
+    private readonly now: () => string,
+  ) {}
+
+  newUser(displayName: string, email: string | null, id = this.newId()): User {
+    const avatarColor = AVATAR_COLORS[this.byId.size % AVATAR_COLORS.length]!;
+    return { id, email, displayName, avatarColor, hasAccount: email !== null, createdAt: this.now() };
+  }
+
+  find(matches: (account: MemoryAccount) => boolean): MemoryAccount | undefined {
+    return [...this.byId.values()].find(matches);
+  }
+
+  create(
+    email: string,
+    displayName: string | undefined,
+    secrets: Omit<MemoryAccount, 'user'>,
+  ): MemoryAccount {
+    if (this.find(({ user }) => user.email === email)) refuse('email_taken');
+    const account = { user: this.newUser(displayName ?? email.split('@')[0]!, email), ...secrets };
+    this.byId.set(account.user.id, account);
+    return account;
+  }
+
+  openSession({ user }: MemoryAccount): SessionAnswer {
+    const refreshToken = this.newId();
+    this.sessions.set(refreshToken, user.id);
+    return this.refresh(refreshToken);
+  }
+
+  refresh(refreshToken: string): SessionAnswer {
+    const { user } = this.byId.get(this.sessions.get(refreshToken) ?? '') ?? refuse('invalid_token');
+    return { accessToken: `${refreshToken}.${this.generation}`, refreshToken, user };
+  }
+
+  holderOf(accessToken: string): MemoryAccount | undefined {
+    const [refreshToken = '', generation] = accessToken.split('.');
+    return Number(generation) === this.generation
+      ? this.byId.get(this.sessions.get(refreshToken) ?? '')
+      : undefined;
+  }
+
+  expireAccessTokens() {
+    this.generation++;
+  }
+
+  endSession(refreshToken: string) {
+    this.sessions.delete(refreshToken);
+  }
+
+  endSessions(userId: string, exceptAccessToken = '') {
+    for (const [refreshToken, holder] of this.sessions) {
+      if (holder === userId && !exceptAccessToken.startsWith(refreshToken))
+        this.sessions.delete(refreshToken);
+    }
+  }
+}

@@ -1,0 +1,130 @@
+import { PROTOCOL_VERSION, type Membership, type PushedRow } from '@family-organizer/household';
+import type { Lookups } from '@family-organizer/household/changes';
+
+import { instantAt } from '../../replica/ServerTime';
+import { RequestError } from '../../requestError';
+import { systemClock } from '../../systemClock';
+import type { Clock, NudgeChannel, NudgeListener, Transport } from '../../types/platform';
+import { sequentialIds } from '../sequentialIds';
+import { adapterFor, type WireAnswer, type WireRequest } from '../wire';
+import { accountRoutes, openRoutes } from './accountRoutes';
+import { familyRoutes } from './familyRoutes';
+import { MemoryAccounts, type MemoryAccount } from './MemoryAccounts';
+import { MemoryFamily } from './MemoryFamily';
+import { refuse } from './refusals';
+import { syncRoutes } from './syncRoutes';
+
+export interface Call {
+  account: MemoryAccount;
+  accessToken: string;
+  body: unknown;
+  query: Record<string, string>;
+  /** The ids in the path, in order. */
+  ids: string[];
+}
+
+export type Routes = Record<string, (call: Call) => object | void>;
+
+const ID = /[0-9a-f-]{36}/g;
+
+/** The whole API in memory, for tests that should not start a server. */
+export class MemoryServer implements Transport {
+  readonly info = {
+    product: 'family-organizer',
+    version: 'stand-in',
+    protocol: PROTOCOL_VERSION,
+    appleSignIn: false,
+    invitationRequired: false,
+  };
+  pageSize = 1_000;
+  readonly epoch = 'stand-in';
+  readonly newId = sequentialIds();
+  readonly accounts = new MemoryAccounts(this.newId, () => this.now());
+  readonly families = new Map<string, MemoryFamily>();
+  private readonly sockets = new Map<NudgeListener, string | undefined>();
+  private readonly open = openRoutes(this);
+  private readonly signed = { ...accountRoutes(this), ...familyRoutes(this), ...syncRoutes(this) };
+
+  constructor(readonly clock: Clock = systemClock) {}
+
+  adapter = adapterFor((request) => this.answer(request));
+
+  listen(listener: NudgeListener): NudgeChannel {
+    const reopen = () => {
+      if (this.sockets.get(listener)) return;
+      this.sockets.set(listener, this.accounts.holderOf(listener.accessToken())?.user.id);
+      if (this.sockets.get(listener)) void Promise.resolve().then(listener.onConnectionChange);
+    };
+    reopen();
+    return { reopen, close: () => void this.sockets.delete(listener) };
+  }
+
+  now(): string {
+    return instantAt(this.clock.now());
+  }
+
+  addFamily(): MemoryFamily {
+    const family = new MemoryFamily(this.newId(), this.clock.now, (own) => this.lookups(own));
+    this.families.set(family.id, family);
+    return family;
+  }
+
+  /** A user's memberships, with the present one last. */
+  membershipsOf(userId: string): Membership[] {
+    return [...this.families.values()]
+      .flatMap((family) => family.all('memberships').filter((membership) => membership.userId === userId))
+      .sort((a, b) => Number(!a.removedAt) - Number(!b.removedAt));
+  }
+
+  familyOf(userId: string): MemoryFamily | undefined {
+    return [...this.families.values()].find(({ members }) => members.some((m) => m.userId === userId));
+  }
+
+  private lookups(own: MemoryFamily): Lookups {
+    return {
+      row: (table, id) =>
+        [...this.families.values()].map(({ tables }) => tables[table].get(id)).find(Boolean) as PushedRow,
+      standing: (userId) => {
+        if (own.members.some((member) => member.userId === userId)) return 'member';
+        if (own.tables.users.has(userId)) return 'former';
+        return this.accounts.byId.has(userId) ? 'stranger' : undefined;
+      },
+    };
+  }
+
+  private answer(request: WireRequest): WireAnswer {
+    const cursors = new Map([...this.families.values()].map((family) => [family, family.cursor]));
+    try {
+      const body = this.route(request);
+      for (const [family, since] of cursors) if (family.cursor !== since) this.nudge(family, since);
+      return body ? { status: 200, body: JSON.stringify(body) } : { status: 204, body: '' };
+    } catch (error) {
+      if (!(error instanceof RequestError)) throw error;
+      return { status: error.status!, body: JSON.stringify({ error: error.code, message: error.message }) };
+    }
+  }
+
+  private route({ method, path, query, headers, body: text }: WireRequest) {
+    const route = `${method} ${path.replace(ID, ':id')}`;
+    const body: unknown = text && JSON.parse(text);
+    const open = this.open[route];
+    if (open) return open(body);
+    const accessToken = headers.Authorization?.replace('Bearer ', '') ?? '';
+    const account = this.accounts.holderOf(accessToken) ?? refuse('invalid_token');
+    const handler = this.signed[route] ?? refuse('not_found');
+    return handler({ account, accessToken, body, query, ids: path.match(ID) ?? [] });
+  }
+
+  /** Stands for `family:changed`, and for the closing of a removed member's socket. */
+  private nudge(family: MemoryFamily, since: string) {
+    const nudge = { epoch: this.epoch, familyId: family.id, since, cursor: family.cursor };
+    const left = family.all('memberships').filter((row) => row.removedAt && row.syncedAt > since);
+    for (const [listener, userId] of this.sockets) {
+      if (family.members.some((member) => member.userId === userId)) {
+        void Promise.resolve(nudge).then(listener.onNudge);
+      } else if (left.some((member) => member.userId === userId)) {
+        void Promise.resolve().then(listener.onConnectionChange);
+      }
+    }
+  }
+}

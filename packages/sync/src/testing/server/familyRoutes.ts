@@ -1,0 +1,106 @@
+import {
+  addChildBody,
+  createFamilyBody,
+  INVITE_ALPHABET,
+  INVITE_DAYS,
+  joinBody,
+  renameFamilyBody,
+  updateMemberBody,
+  type Role,
+  type User,
+} from '@family-organizer/household';
+
+import { instantAt } from '../../replica/ServerTime';
+import type { MemoryFamily } from './MemoryFamily';
+import type { Call, MemoryServer, Routes } from './MemoryServer';
+import { read, refuse } from './refusals';
+
+const memberOf = (family: MemoryFamily, userId: string | undefined) =>
+  family.members.find((member) => member.userId === userId);
+
+const userOf = (family: MemoryFamily, userId: string) => family.tables.users.get(userId) as User;
+
+const hasOtherAdmin = ({ members }: MemoryFamily, userId: string) =>
+  members.some((member) => member.role === 'admin' && member.userId !== userId);
+
+export function endMembership(server: MemoryServer, family: MemoryFamily, userId: string) {
+  const membership = memberOf(family, userId) ?? refuse('not_found');
+  if (family.members.length > 1 && !hasOtherAdmin(family, userId)) refuse('last_admin');
+  family.write('memberships', { ...membership, removedAt: server.now() });
+  family.write('users', { ...userOf(family, userId), email: null });
+  family.repair();
+}
+
+export function familyRoutes(server: MemoryServer): Routes {
+  let codes = 0;
+  const newInvitation = () => ({
+    inviteCode: `CASA${[...(codes++).toString(32).padStart(4, '0')].map((d) => INVITE_ALPHABET[parseInt(d, 32)]).join('')}`,
+    inviteCodeExpiresAt: instantAt(server.clock.now() + INVITE_DAYS * 24 * 60 * 60 * 1000),
+  });
+
+  function admit(family: MemoryFamily, user: User, role: Role) {
+    family.write('users', user);
+    const joined = { familyId: family.id, userId: user.id, role, joinedAt: server.now(), removedAt: null };
+    return family.write('memberships', { id: server.newId(), ...joined });
+  }
+
+  function invitedBy(body: unknown): MemoryFamily {
+    const { code } = read(joinBody, body);
+    const invites = ({ family, members }: MemoryFamily) =>
+      family.inviteCode === code && family.inviteCodeExpiresAt > server.now() && members.length > 0;
+    return [...server.families.values()].find(invites) ?? refuse('invalid_code');
+  }
+
+  function familyFor({ account, ids }: Call, { adminsOnly = true } = {}): MemoryFamily {
+    const family = server.families.get(ids[0]!) ?? refuse('not_a_member');
+    const { role } = memberOf(family, account.user.id) ?? refuse('not_a_member');
+    return adminsOnly && role !== 'admin' ? refuse('not_an_admin') : family;
+  }
+
+  const amend = (family: MemoryFamily, fields: object) => ({
+    family: family.write('families', { ...family.family, ...fields }),
+  });
+
+  return {
+    'POST /families'({ account: { user }, body }) {
+      const fields = { ...read(createFamilyBody, body), createdBy: user.id, createdAt: server.now() };
+      if (server.familyOf(user.id)) refuse('already_in_family');
+      const family = server.addFamily();
+      family.write('families', { id: family.id, ...fields, ...newInvitation() });
+      return { family: family.family, membership: admit(family, user, 'admin') };
+    },
+    'POST /families/preview': ({ body }) => ({ familyName: invitedBy(body).family.name }),
+    'POST /families/join'({ account: { user }, body }) {
+      const family = invitedBy(body);
+      if ((server.familyOf(user.id) ?? family) !== family) refuse('already_in_family');
+      return {
+        family: family.family,
+        membership: memberOf(family, user.id) ?? admit(family, user, 'member'),
+      };
+    },
+    'PATCH /families/:id': (call) => amend(familyFor(call), read(renameFamilyBody, call.body)),
+    'POST /families/:id/invite/regenerate': (call) => amend(familyFor(call), newInvitation()),
+    'POST /families/:id/members'(call) {
+      const family = familyFor(call);
+      const { displayName, id } = read(addChildBody, call.body);
+      const user = server.accounts.newUser(displayName, null, id);
+      return { user, membership: memberOf(family, user.id) ?? admit(family, user, 'member') };
+    },
+    'PATCH /families/:id/members/:id'(call) {
+      const family = familyFor(call);
+      const member = memberOf(family, call.ids[1]) ?? refuse('not_found');
+      const user = userOf(family, member.userId);
+      const { role = member.role, displayName } = read(updateMemberBody, call.body);
+      if (user.hasAccount ? displayName : role === 'admin') refuse('invalid_input');
+      if (role === 'member' && !hasOtherAdmin(family, user.id)) refuse('last_admin');
+      if (displayName) family.write('users', { ...user, displayName });
+      return { membership: family.write('memberships', { ...member, role }) };
+    },
+    'DELETE /families/:id/members/:id'(call) {
+      const isSelf = call.ids[1] === call.account.user.id;
+      const family = familyFor(call, { adminsOnly: !isSelf });
+      endMembership(server, family, call.ids[1]!);
+      if (!isSelf) amend(family, newInvitation());
+    },
+  };
+}

@@ -1,0 +1,40 @@
+import { LIMITS, type PullAnswer, type PushAnswer } from '@family-organizer/household';
+
+import { instantAt } from '../../replica/ServerTime';
+import { perTable } from '../../rows/tableMaps';
+import type { Call, MemoryServer, Routes } from './MemoryServer';
+import { refuse } from './refusals';
+
+export function syncRoutes(server: MemoryServer): Routes {
+  function membershipFor({ account, query: { membershipId } }: Call) {
+    const memberships = server.membershipsOf(account.user.id);
+    if (!membershipId) return memberships.pop();
+    return memberships.find(({ id }) => id === membershipId) ?? refuse('unknown_membership');
+  }
+
+  return {
+    'POST /sync/push'(call): PushAnswer {
+      const { body, query, account } = call;
+      if (!Array.isArray(body) || body.length > LIMITS.pushBatch) refuse('invalid_input');
+      const membership = membershipFor(call);
+      if (!membership || membership.removedAt) refuse('not_a_member');
+      if (query.epoch && query.epoch !== server.epoch) refuse('old_epoch');
+      const results = server.families.get(membership.familyId)!.push(account.user.id, body);
+      return { results, serverTime: server.now() };
+    },
+    'GET /sync/pull'(call): PullAnswer {
+      const { since = '', withPeople } = call.query;
+      const membership = membershipFor(call);
+      const family = membership?.removedAt === null ? server.families.get(membership.familyId) : undefined;
+      const nothing = { changes: perTable(() => []), cursor: since || instantAt(0), hasMore: false };
+      return {
+        ...(family?.page(since, server.pageSize, Boolean(withPeople)) ?? nothing),
+        removed: Boolean(membership?.removedAt),
+        membershipId: membership?.id ?? null,
+        familyId: family?.id ?? null,
+        epoch: server.epoch,
+        serverTime: server.now(),
+      };
+    },
+  };
+}
