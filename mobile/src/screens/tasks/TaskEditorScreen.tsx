@@ -1,5 +1,31 @@
-import { Screen } from '@/components/Screen';
+import { draftOf } from '@family-organizer/household/tasks';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 
-export function TaskEditorScreen() {
-  return <Screen>{null}</Screen>;
+import { EmptyState } from '@/components/EmptyState';
+import { BackHeader } from '@/components/headers';
+import { Screen } from '@/components/Screen';
+import { useRow } from '@/hooks/useRows';
+import type { ScreenProps } from '@/navigation/routes';
+
+import { TaskForm } from './TaskForm';
+
+export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
+  const { t } = useTranslation();
+  const { taskId, assigneeId } = route.params ?? {};
+  const task = useRow('tasks', taskId);
+  const assignee = useRow('users', assigneeId);
+
+  // Once it is open, the form outlasts a delete by another member, and saving brings the task back.
+  const [openedId, setOpenedId] = useState<string>();
+  if (task?.deletedAt === null && openedId !== taskId) setOpenedId(taskId);
+
+  if (taskId === undefined || taskId === openedId) {
+    return <TaskForm key={taskId} task={task} initial={draftOf(task ?? { assigneeId: assignee?.id })} />;
+  }
+  return (
+    <Screen header={<BackHeader title={t('tasks.editor.edit')} />}>
+      <EmptyState icon="check-square" title={t('tasks.editor.gone')} />
+    </Screen>
+  );
 }

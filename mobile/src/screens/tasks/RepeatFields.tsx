@@ -1,0 +1,101 @@
+import { addDays, noonOf, weekdayOf } from '@family-organizer/household';
+import { mondayOf, toggleTurn, type TaskDraft } from '@family-organizer/household/tasks';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar } from '@/components/Avatar';
+import { Chip, ChipRow } from '@/components/Chip';
+import { FieldFrame } from '@/components/FieldFrame';
+import { SelectField } from '@/components/SelectField';
+import { TextField } from '@/components/TextField';
+import type { useForm } from '@/hooks/useForm';
+import { useMembers } from '@/hooks/useMembers';
+import { useToday } from '@/hooks/useToday';
+import { formatDate } from '@/i18n/formats';
+
+const REPEATS = ['never', 'day', 'week', 'month'] as const;
+const STARTS = ['due', 'completion'] as const;
+
+interface Props {
+  form: ReturnType<typeof useForm<TaskDraft>>;
+}
+
+function WeekdayChips({ form }: Props) {
+  const { t } = useTranslation();
+  const monday = mondayOf(useToday());
+  const { weekdays } = form.values;
+  const chips = Array.from({ length: 7 }, (_, offset) => {
+    const day = addDays(monday, offset);
+    const weekday = weekdayOf(day);
+    const chosen = weekdays.includes(weekday);
+    const toggled = chosen ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday];
+    return (
+      <Chip
+        key={weekday}
+        label={formatDate(noonOf(day), 'shortWeekday')}
+        name={formatDate(noonOf(day), 'weekday')}
+        selected={chosen}
+        onPress={() => form.set({ weekdays: toggled })}
+      />
+    );
+  });
+  return (
+    <FieldFrame label={t('tasks.repeat.weekdays')} hint={t('tasks.repeat.weekdaysHint')}>
+      <ChipRow>{chips}</ChipRow>
+    </FieldFrame>
+  );
+}
+
+function TurnChips({ form }: Props) {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const order = form.values.rotation.filter((userId) => members.some(({ user }) => user.id === userId));
+  return (
+    <FieldFrame label={t('tasks.repeat.turns')} hint={t('tasks.repeat.turnsHint')}>
+      <ChipRow>
+        {members.map(({ user }) => {
+          const place = order.indexOf(user.id) + 1;
+          return (
+            <Chip
+              key={user.id}
+              label={place > 0 ? t('tasks.repeat.place', { place, name: user.displayName }) : user.displayName}
+              leading={<Avatar user={user} size={24} />}
+              selected={place > 0}
+              onPress={() => form.set(toggleTurn(form.values, user.id))}
+            />
+          );
+        })}
+      </ChipRow>
+    </FieldFrame>
+  );
+}
+
+export function RepeatFields({ form }: Props) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { unit, dueDate, from } = form.values;
+  const choose = (choice: (typeof REPEATS)[number]) =>
+    form.set(choice === 'never' ? { unit: null } : { unit: choice, ...(dueDate === null && { dueDate: today }) });
+  return (
+    <>
+      <SelectField
+        label={t('tasks.repeat.label')}
+        options={REPEATS.map((value) => ({ value, label: t(`tasks.repeat.units.${value}`) }))}
+        value={unit ?? 'never'}
+        onChange={choose}
+      />
+      {unit && (
+        <>
+          <TextField label={t(`tasks.repeat.every.${unit}`)} inputMode="numeric" selectTextOnFocus {...form.field('every')} />
+          {unit === 'week' && <WeekdayChips form={form} />}
+          <SelectField
+            label={t('tasks.repeat.from')}
+            hint={t(`tasks.repeat.startHints.${from}`)}
+            options={STARTS.map((value) => ({ value, label: t(`tasks.repeat.starts.${value}`) }))}
+            {...form.field('from')}
+          />
+          <TurnChips form={form} />
+        </>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Task } from '@family-organizer/household';
+import { t } from 'i18next';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Avatar } from '@/components/Avatar';
+import { CardSlice } from '@/components/Card';
+import { Icon } from '@/components/Icon';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import { useRow } from '@/hooks/useRows';
+import { useToday } from '@/hooks/useToday';
+import { space } from '@/theme';
+
+import type { RowActions } from './useRowActions';
+import { dueInWords, finishInWords, repeatInWords } from './words';
+
+const TONES = { todo: 'neutral', in_progress: 'warning', done: 'good' } as const;
+
+/** When a task is due and how it repeats, or who finished it and when. */
+export function TaskDetails({ task }: { task: Task }) {
+  const today = useToday();
+  const finisher = useRow('users', task.completedBy);
+  if (task.completedAt !== null) {
+    return <Text variant="caption">{finishInWords(task.completedAt, finisher?.displayName, today)}</Text>;
+  }
+  const color = task.dueDate !== null && task.dueDate < today ? 'bad' : 'quiet';
+  return (
+    <Text variant="caption" color={color}>
+      {dueInWords(task.dueDate, today)}
+      {task.repeat && (
+        <>
+          {' · '}
+          <Icon name={task.rotation ? 'users' : 'repeat'} size={12} color={color} />
+          {`\u00a0${repeatInWords(task.repeat)}`}
+        </>
+      )}
+    </Text>
+  );
+}
+
+interface Props {
+  taskId: string;
+  first: boolean;
+  last: boolean;
+  actions: RowActions;
+}
+
+export const TaskRow = memo(function TaskRow({ taskId, first, last, actions }: Props) {
+  const task = useRow('tasks', taskId);
+  const assignee = useRow('users', task?.assigneeId);
+  if (!task) return null;
+
+  const { title } = task;
+  const status = t(`tasks.status.${task.status}`);
+  // A task that goes while the order is held keeps its room, so that the rows below it stay put.
+  const gone = task.deletedAt !== null;
+  return (
+    <CardSlice first={first} last={last} aria-hidden={gone} style={styles.row}>
+      <Touchable
+        aria-label={assignee ? t('tasks.reassign', { title, name: assignee.displayName }) : t('tasks.assign', { title })}
+        disabled={gone}
+        onPress={() => actions.reassign(taskId)}
+        style={styles.avatar}
+      >
+        <Avatar user={assignee} />
+      </Touchable>
+      <Touchable disabled={gone} onPress={() => actions.edit(taskId)} style={styles.words}>
+        <Text variant="row">{title}</Text>
+        <TaskDetails task={task} />
+      </Touchable>
+      <Touchable
+        aria-label={t('tasks.pill', { title, status })}
+        disabled={gone}
+        onPress={() => actions.advance(taskId)}
+        style={styles.status}
+      >
+        <Pill label={status} tone={TONES[task.status]} />
+      </Touchable>
+    </CardSlice>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { minHeight: 62, flexDirection: 'row' },
+  avatar: { justifyContent: 'center', paddingLeft: space.md, paddingRight: 10 },
+  words: { flex: 1, justifyContent: 'center', paddingVertical: space.sm },
+  // As wide as the longest status and as tall as the row, so that the next tap lands on it too.
+  status: { minWidth: 108, maxWidth: '45%', alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.md },
+});

@@ -1,0 +1,76 @@
+import type { Task, User } from '@family-organizer/household';
+import { editTask, nextTaskId, setStatus, statusAfter } from '@family-organizer/household/tasks';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { useMemo } from 'react';
+
+import { Avatar } from '@/components/Avatar';
+import { openMenu } from '@/components/sheets/ask';
+import { hideToast, showUndo } from '@/components/toasts';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { useMembers } from '@/hooks/useMembers';
+import { useReplica } from '@/hooks/useReplica';
+
+import { useTaskContext } from './useTaskContext';
+import { turnInWords } from './words';
+
+export type RowActions = Record<'advance' | 'reassign' | 'edit', (taskId: string) => void>;
+
+/** What a row's three controls do. Each reads the task at the moment of the tap, so none acts on a stale one. */
+export function useRowActions(beforeAdvance: () => void): RowActions {
+  const replica = useReplica();
+  const navigation = useNavigation();
+  const members = useMembers();
+  const context = useTaskContext();
+
+  function liveTask(taskId: string): Task | undefined {
+    const task = replica.rows.get('tasks', taskId);
+    return task?.deletedAt === null ? task : undefined;
+  }
+
+  function offerToUndoCompleting({ id, status, repeat }: Task) {
+    const next = repeat && liveTask(nextTaskId(id));
+    const text = next ? t('tasks.toasts.next', { turn: turnInWords(next, replica.rows) }) : t('tasks.toasts.done');
+    // By the rules and not by putting fields back, since someone may have started on the next task by then.
+    const undo = () => {
+      const task = liveTask(id);
+      if (task?.status === 'done') replica.commit(setStatus(task, status, context()));
+    };
+    showUndo(text, { undo });
+  }
+
+  const advance = useLatestCallback((taskId: string) => {
+    const task = liveTask(taskId);
+    if (!task) return;
+    beforeAdvance();
+    const status = statusAfter(task.status);
+    const committed = replica.commit(setStatus(task, status, context()));
+    if (status === 'done') offerToUndoCompleting(task);
+    else if (status === 'todo') showUndo(t('tasks.toasts.reopened'), committed);
+    else hideToast();
+  });
+
+  const reassign = useLatestCallback((taskId: string) => {
+    const opened = liveTask(taskId);
+    if (!opened) return;
+    const choice = (user: User | null, label: string) => {
+      const assigneeId = user?.id ?? null;
+      const onPress = () => {
+        const task = liveTask(taskId);
+        if (task && task.assigneeId !== assigneeId) replica.commit(editTask(task, { assigneeId }));
+      };
+      return { label, leading: <Avatar user={user} />, selected: opened.assigneeId === assigneeId, onPress };
+    };
+    const me = members.find(({ user }) => user.id === replica.userId)?.user;
+    const taken = opened.assigneeId === replica.userId;
+    openMenu(t('tasks.whoDoes', { title: opened.title }), [
+      me && choice(me, taken ? t('tasks.you', { name: me.displayName }) : t('tasks.takeIt')),
+      ...members.map(({ user }) => user !== me && choice(user, user.displayName)),
+      choice(null, t('tasks.unassigned')),
+    ]);
+  });
+
+  const edit = useLatestCallback((taskId: string) => navigation.navigate('TaskEditor', { taskId }));
+
+  return useMemo(() => ({ advance, reassign, edit }), [advance, reassign, edit]);
+}

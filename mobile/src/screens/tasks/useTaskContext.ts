@@ -1,0 +1,17 @@
+import type { TaskContext } from '@family-organizer/household/tasks';
+
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+import { useMembers } from '@/hooks/useMembers';
+import { useReplica } from '@/hooks/useReplica';
+
+/** Gives a function that tells the rules how things stand at the moment of a tap. */
+export function useTaskContext(): () => TaskContext {
+  const replica = useReplica();
+  const members = useMembers();
+  return useLatestCallback(() => ({
+    actor: replica.actor(),
+    find: (taskId) => replica.rows.get('tasks', taskId),
+    isMember: (userId) => members.some(({ user }) => user.id === userId),
+    hasAccount: (userId) => replica.rows.get('users', userId)?.hasAccount ?? true,
+  }));
+}
