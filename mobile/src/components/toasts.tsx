@@ -1,6 +1,6 @@
 import type { Committed } from '@family-organizer/sync';
 import { t } from 'i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, Dimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
@@ -11,6 +11,16 @@ import { Touchable } from './Touchable';
 
 /** Clear of the tab bar with its "+", and of the field for new items. */
 const BOTTOM_CLEARANCE = 140;
+/** From the screen's bottom to the top of a toast of a few lines. */
+const BOTTOM_REACH = BOTTOM_CLEARANCE + 130;
+const TAP_MS = 1_000;
+
+let fingerLowUntil = 0;
+
+/** A toast that this touch causes will not open under it, where a second tap would land on Undo. */
+export function keepToastsClearOf(pageY: number) {
+  fingerLowUntil = pageY > Dimensions.get('window').height - BOTTOM_REACH ? Date.now() + TAP_MS : 0;
+}
 
 interface Message {
   text: string;
@@ -19,7 +29,8 @@ interface Message {
 
 export function showToast(text: string, action?: Message['action'], visibilityTime = action ? 6_000 : 4_000) {
   AccessibilityInfo.announceForAccessibility(text);
-  Toast.show({ type: 'message', props: { text, action }, visibilityTime });
+  const position = Date.now() < fingerLowUntil ? 'top' : undefined;
+  Toast.show({ type: 'message', props: { text, action }, visibilityTime, position });
 }
 
 export function showUndo(text: string, committed: Pick<Committed, 'undo'>) {

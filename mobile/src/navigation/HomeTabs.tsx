@@ -6,6 +6,7 @@ import { FamilyScreen } from '@/screens/family/FamilyScreen';
 import { ListsScreen } from '@/screens/lists/ListsScreen';
 import { useOfflineStartNotice } from '@/screens/sync/useOfflineStartNotice';
 import { TasksScreen } from '@/screens/tasks/TasksScreen';
+import { useResumeSeries } from '@/screens/tasks/useResumeSeries';
 
 import type { TabRoutes } from './routes';
 import { TabBar } from './TabBar';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function HomeTabs() {
   useOfflineStartNotice();
+  useResumeSeries();
   return (
     <Tabs.Navigator
       backBehavior="history"

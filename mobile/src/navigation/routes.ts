@@ -12,7 +12,7 @@ export type StackRoutes = {
 
   ListDetail: { listId: string };
 
-  TaskEditor: { taskId?: string } | undefined;
+  TaskEditor: { taskId?: string; assigneeId?: string } | undefined;
 
   BillEditor: { billId?: string; month?: string } | undefined;
 

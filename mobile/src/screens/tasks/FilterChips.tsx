@@ -26,7 +26,12 @@ export function FilterChips({ filter, onFilter }: FilterProps) {
         <Chip key={status} label={t(`tasks.filters.${status}`)} {...choosing(status)} />
       ))}
       {others.map(({ user }) => (
-        <Chip key={user.id} label={user.displayName} leading={<Avatar user={user} size={24} />} {...choosing(user.id)} />
+        <Chip
+          key={user.id}
+          label={user.displayName}
+          leading={<Avatar user={user} size={24} />}
+          {...choosing(user.id)}
+        />
       ))}
     </ChipRow>
   );

@@ -57,7 +57,9 @@ function TurnChips({ form }: Props) {
           return (
             <Chip
               key={user.id}
-              label={place > 0 ? t('tasks.repeat.place', { place, name: user.displayName }) : user.displayName}
+              label={
+                place > 0 ? t('tasks.repeat.place', { place, name: user.displayName }) : user.displayName
+              }
               leading={<Avatar user={user} size={24} />}
               selected={place > 0}
               onPress={() => form.set(toggleTurn(form.values, user.id))}
@@ -74,7 +76,9 @@ export function RepeatFields({ form }: Props) {
   const today = useToday();
   const { unit, dueDate, from } = form.values;
   const choose = (choice: (typeof REPEATS)[number]) =>
-    form.set(choice === 'never' ? { unit: null } : { unit: choice, ...(dueDate === null && { dueDate: today }) });
+    form.set(
+      choice === 'never' ? { unit: null } : { unit: choice, ...(dueDate === null && { dueDate: today }) },
+    );
   return (
     <>
       <SelectField
@@ -85,7 +89,12 @@ export function RepeatFields({ form }: Props) {
       />
       {unit && (
         <>
-          <TextField label={t(`tasks.repeat.every.${unit}`)} inputMode="numeric" selectTextOnFocus {...form.field('every')} />
+          <TextField
+            label={t(`tasks.repeat.every.${unit}`)}
+            inputMode="numeric"
+            selectTextOnFocus
+            {...form.field('every')}
+          />
           {unit === 'week' && <WeekdayChips form={form} />}
           <SelectField
             label={t('tasks.repeat.from')}

@@ -59,7 +59,9 @@ export function TaskForm({ task, initial }: Props) {
   function save() {
     const issues = checkDraft(form.values).error?.issues ?? [];
     if (issues.length === 0) {
-      return finish(task ? saveDraft(task, form.opened, form.values) : createTask(form.values, replica.actor()));
+      return finish(
+        task ? saveDraft(task, form.opened, form.values) : createTask(form.values, replica.actor()),
+      );
     }
     form.setErrors(Object.fromEntries(issues.map((issue) => [issue.path.at(-1), describeIssue(issue)])));
     // The field at fault may be out of view.
@@ -104,7 +106,12 @@ export function TaskForm({ task, initial }: Props) {
         <DateField label={t('tasks.editor.dueDate')} optional {...form.field('dueDate')} />
         <ChipRow>
           {quickDates.map(([label, dueDate]) => (
-            <Chip key={label} label={label} selected={form.values.dueDate === dueDate} onPress={() => form.set({ dueDate })} />
+            <Chip
+              key={label}
+              label={label}
+              selected={form.values.dueDate === dueDate}
+              onPress={() => form.set({ dueDate })}
+            />
           ))}
         </ChipRow>
       </View>

@@ -59,7 +59,9 @@ export const TaskRow = memo(function TaskRow({ taskId, first, last, actions }: P
   return (
     <CardSlice first={first} last={last} aria-hidden={gone} style={styles.row}>
       <Touchable
-        aria-label={assignee ? t('tasks.reassign', { title, name: assignee.displayName }) : t('tasks.assign', { title })}
+        aria-label={
+          assignee ? t('tasks.reassign', { title, name: assignee.displayName }) : t('tasks.assign', { title })
+        }
         disabled={gone}
         onPress={() => actions.reassign(taskId)}
         style={styles.avatar}
@@ -87,5 +89,11 @@ const styles = StyleSheet.create({
   avatar: { justifyContent: 'center', paddingLeft: space.md, paddingRight: 10 },
   words: { flex: 1, justifyContent: 'center', paddingVertical: space.sm },
   // As wide as the longest status and as tall as the row, so that the next tap lands on it too.
-  status: { minWidth: 108, maxWidth: '45%', alignItems: 'flex-end', justifyContent: 'center', paddingRight: space.md },
+  status: {
+    minWidth: 108,
+    maxWidth: '45%',
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: space.md,
+  },
 });

@@ -27,7 +27,9 @@ const Tally = memo(function Tally({ user, chosen, onFilter }: TallyProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
-  const count = useFromRows((rows) => countFinishedThisWeek(rows.select(finishedTasksByMember, user.id), today));
+  const count = useFromRows((rows) =>
+    countFinishedThisWeek(rows.select(finishedTasksByMember, user.id), today),
+  );
   return (
     <Touchable
       aria-label={t('tasks.week.name', { name: user.displayName, count })}

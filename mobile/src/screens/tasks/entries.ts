@@ -17,7 +17,13 @@ export function entriesOf(tasks: readonly Task[], count: number, filter: TaskFil
     const section = sectionOf(task, today);
     const first = sectionAt(place - 1) !== section;
     const key = `${filter} ${task.completedAt ?? task.dueDate} ${task.id}`;
-    const row = { kind: 'task', key, taskId: task.id, first, last: sectionAt(place + 1) !== section } as const;
+    const row = {
+      kind: 'task',
+      key,
+      taskId: task.id,
+      first,
+      last: sectionAt(place + 1) !== section,
+    } as const;
     return first ? [{ kind: 'section', key: `${filter} ${section}`, section }, row] : [row];
   });
 }

@@ -6,7 +6,7 @@ import { useMemo } from 'react';
 
 import { Avatar } from '@/components/Avatar';
 import { openMenu } from '@/components/sheets/ask';
-import { hideToast, showUndo } from '@/components/toasts';
+import { showUndo } from '@/components/toasts';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useMembers } from '@/hooks/useMembers';
 import { useReplica } from '@/hooks/useReplica';
@@ -30,7 +30,9 @@ export function useRowActions(beforeAdvance: () => void): RowActions {
 
   function offerToUndoCompleting({ id, status, repeat }: Task) {
     const next = repeat && liveTask(nextTaskId(id));
-    const text = next ? t('tasks.toasts.next', { turn: turnInWords(next, replica.rows) }) : t('tasks.toasts.done');
+    const text = next
+      ? t('tasks.toasts.next', { turn: turnInWords(next, replica.rows) })
+      : t('tasks.toasts.done');
     // By the rules and not by putting fields back, since someone may have started on the next task by then.
     const undo = () => {
       const task = liveTask(id);
@@ -46,8 +48,7 @@ export function useRowActions(beforeAdvance: () => void): RowActions {
     const status = statusAfter(task.status);
     const committed = replica.commit(setStatus(task, status, context()));
     if (status === 'done') offerToUndoCompleting(task);
-    else if (status === 'todo') showUndo(t('tasks.toasts.reopened'), committed);
-    else hideToast();
+    if (status === 'todo') showUndo(t('tasks.toasts.reopened'), committed);
   });
 
   const reassign = useLatestCallback((taskId: string) => {

@@ -2,6 +2,7 @@ export { checkDraft, createTask, draftOf, saveDraft, toggleTurn, type TaskDraft 
 export {
   deleteTask,
   editTask,
+  nextTaskId,
   resumeSeries,
   setStatus,
   skipTurn,
@@ -11,4 +12,4 @@ export {
   type TaskContext,
 } from './edits';
 export { compareTasks, countDue, countFinishedThisWeek, sectionOf, type TaskSection } from './order';
-export { thisWeekend, WEEKDAYS } from './recurrence';
+export { mondayOf, thisWeekend } from './recurrence';

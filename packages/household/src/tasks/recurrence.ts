@@ -1,14 +1,12 @@
 import { addDays, addMonths, dayInMonth, daysBetween, monthOf, weekdayOf } from '../calendar';
 import type { RepeatRule } from '../rows/tasks';
 
-/** Monday to Sunday. A week starts on Monday on every device, so that they all work out the same dates. */
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
-
 const daysSinceMonday = (weekday: number) => (weekday + 6) % 7;
 const dayNumber = (day: string) => Number(day.slice(8));
 const monthNumber = (day: string) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
 const later = (a: string, b: string | null) => (b !== null && b > a ? b : a);
 
+/** A week starts on Monday on every device, so that they all work out the same dates. */
 export const mondayOf = (day: string) => addDays(day, -daysSinceMonday(weekdayOf(day)));
 
 /** The coming Saturday, or today once the weekend has begun. */
