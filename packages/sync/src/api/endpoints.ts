@@ -40,7 +40,7 @@ export function signedEndpoints(http: Http) {
     updateProfile: (body: object) => http(patch('/account', body), hasUser),
     changePassword: (body: object) => http<void>(post('/account/password', body)),
     linkApple: (body: object) => http(post('/account/apple', body), hasUser),
-    signOutElsewhere: () => http<void>(post('/account/logout-others')),
+    signOutElsewhere: () => http<void>(post('/account/sign-out-elsewhere')),
     deleteAccount: (body: object) => http<void>(post('/account/delete', body)),
 
     createFamily: (body: object) => http<JoinAnswer>(post('/families', body)),

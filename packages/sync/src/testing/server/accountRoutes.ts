@@ -70,7 +70,7 @@ export function accountRoutes(server: MemoryServer): Routes {
       account.password = newPassword;
       accounts.endSessions(account.user.id, accessToken);
     },
-    'POST /account/logout-others': ({ account, accessToken }) =>
+    'POST /account/sign-out-elsewhere': ({ account, accessToken }) =>
       accounts.endSessions(account.user.id, accessToken),
     'POST /account/delete'({ account, body }) {
       checkPassword(account, read(deleteAccountBody, body).password);
