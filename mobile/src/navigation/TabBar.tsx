@@ -32,13 +32,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Column>
         <View role="tablist" style={styles.tabs}>
-          {state.routes.map(({ key, name }, place) => (
+          {state.routes.map(({ key, name, params }, place) => (
             <Tab
               key={key}
               name={name as TabName}
               selected={place === state.index}
               count={counts[name as TabName] ?? 0}
-              onPress={() => navigation.navigate(name)}
+              onPress={() => navigation.navigate(name, params)}
             />
           ))}
         </View>

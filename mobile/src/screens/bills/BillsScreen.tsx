@@ -1,9 +1,64 @@
+import { BILL_STATUSES, type Notation, type Occurrence } from '@family-organizer/household/money';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
+import { CardSlice } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Fab } from '@/components/Fab';
 import { TabHeader } from '@/components/headers';
 import { Screen } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { navigationRef, type TabProps } from '@/navigation/routes';
+import { MonthBar } from '@/screens/money/MonthBar';
+import { MonthBody } from '@/screens/money/MonthBody';
+import { useNotation } from '@/screens/money/useNotation';
+import { useOccurrences } from '@/screens/money/useOccurrences';
+import { useViewedMonth } from '@/screens/money/useViewedMonth';
 
-export function BillsScreen() {
+import { OccurrenceRow } from './OccurrenceRow';
+import { Reminders } from './Reminders';
+import { Totals } from './Totals';
+
+export function BillsScreen({ route, navigation }: TabProps<'Bills'>) {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Bills')} />}>{null}</Screen>;
+  const notation = useNotation();
+  const month = useViewedMonth(route.params?.month);
+  const occurrences = useOccurrences(month);
+  const show = (next?: string) => navigation.setParams({ month: next });
+  const add = () => navigationRef.navigate('BillEditor', { month });
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Bills')} />}>
+        {notation && <Reminders month={month} notation={notation} onShow={show} />}
+      <MonthBar month={month} onChange={show} />
+      <MonthBody>
+        {notation && <Totals occurrences={occurrences} notation={notation} />}
+        {notation && occurrences.length > 0 ? (
+          <Groups occurrences={occurrences} notation={notation} />
+        ) : (
+          <EmptyState
+            icon="file-text"
+            title={t('bills.empty.title')}
+            hint={t('bills.empty.hint')}
+            action={{ label: t('bills.empty.action'), onPress: add }}
+          />
+        )}
+      </MonthBody>
+      <Fab label={t('bills.new')} onPress={add} />
+    </Screen>
+  );
+}
+
+/** One flat list, so that a row which changes group is moved and not made anew. */
+function Groups({ occurrences, notation }: { occurrences: readonly Occurrence[]; notation: Notation }) {
+  const { t } = useTranslation();
+  const entries = BILL_STATUSES.flatMap((status) => {
+    const group = occurrences.filter((occurrence) => occurrence.status === status);
+    const rows = group.map((occurrence, place) => (
+      <CardSlice key={occurrence.bill.id} first={place === 0} last={place === group.length - 1}>
+        <OccurrenceRow occurrence={occurrence} notation={notation} />
+      </CardSlice>
+    ));
+    return rows.length > 0 ? [<SectionHeader key={status} title={t(`bills.groups.${status}`)} />, ...rows] : [];
+  });
+  return <View>{entries}</View>;
 }

@@ -1,5 +1,80 @@
-import { Screen } from '@/components/Screen';
+import { budgetCategoryFields, changedFields, createRow, deleteRow, updateRow, type BudgetCategory } from '@family-organizer/household';
+import { categoryDraft, readCategoryDraft, type Notation } from '@family-organizer/household/money';
+import { useTranslation } from 'react-i18next';
 
-export function BudgetEditorScreen() {
-  return <Screen>{null}</Screen>;
+import { EditorScreen, useLeaveGuard } from '@/components/EditorScreen';
+import { ErrorText } from '@/components/FieldFrame';
+import { confirm } from '@/components/sheets/ask';
+import { TextField } from '@/components/TextField';
+import { useForm } from '@/hooks/useForm';
+import { useReplica } from '@/hooks/useReplica';
+import { useRow } from '@/hooks/useRows';
+import type { ScreenProps } from '@/navigation/routes';
+import { AmountField, describeAmountProblem } from '@/screens/money/AmountField';
+import { Missing } from '@/screens/money/Missing';
+import { useNotation } from '@/screens/money/useNotation';
+import { useRowId } from '@/screens/money/useRowId';
+import { useViewedMonth } from '@/screens/money/useViewedMonth';
+
+import { Spending } from './Spending';
+import { useBudgets } from './useBudgets';
+
+export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>) {
+  const { t } = useTranslation();
+  const categoryId = route.params?.categoryId;
+  const category = useRow('budgetCategories', categoryId);
+  const viewed = useViewedMonth(route.params?.month);
+  const notation = useNotation();
+  const title = t(categoryId ? 'budgets.edit' : 'budgets.new');
+  if (!notation || (categoryId && !category)) return <Missing title={title} />;
+  return <BudgetForm key={categoryId} title={title} category={category} viewed={viewed} notation={notation} />;
+}
+
+interface Props {
+  title: string;
+  category: BudgetCategory | undefined;
+  viewed: string;
+  notation: Notation;
+}
+
+function BudgetForm({ title, category, viewed, notation }: Props) {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const newId = useRowId();
+  const budget = useBudgets(viewed).find((candidate) => candidate.category.id === category?.id);
+  const form = useForm(categoryDraft(category, notation));
+  const leave = useLeaveGuard(form.dirty);
+
+  function save() {
+    const draft = readCategoryDraft(form.values, notation);
+    const fields = form.check(budgetCategoryFields, draft.fields, { monthlyLimitMinor: describeAmountProblem(draft.amountProblem, notation) });
+    if (!fields) return;
+    const changes = changedFields(readCategoryDraft(form.opened, notation).fields, fields);
+    // A deleted category never comes back, so its draft is saved as a new one.
+    if (!budget) replica.commit([createRow('budgetCategories', newId, fields)]);
+    else if (Object.keys(changes).length > 0) replica.commit([updateRow('budgetCategories', budget.category.id, changes)]);
+    leave();
+  }
+
+  async function remove({ id, name }: BudgetCategory) {
+    const question = { title: t('budgets.delete.title', { name }), message: t('budgets.delete.message'), label: t('common.delete') };
+    if (!(await confirm(question))) return;
+    leave();
+    replica.commit([deleteRow('budgetCategories', id)]);
+  }
+
+  return (
+    <EditorScreen title={title} onSave={save} onDelete={budget && (() => remove(budget.category))}>
+      <ErrorText message={category?.deletedAt && category.updatedBy !== replica.userId ? t('budgets.deletedMeanwhile') : undefined} />
+      <TextField label={t('budgets.fields.name')} autoFocus={!category} {...form.field('name')} />
+      <AmountField
+        label={t('budgets.fields.limit')}
+        hint={t('budgets.fields.limitHint')}
+        notation={notation}
+        onSubmitEditing={save}
+        {...form.field('monthlyLimitMinor')}
+      />
+      {budget && <Spending budget={budget} month={viewed} notation={notation} />}
+    </EditorScreen>
+  );
 }

@@ -1,9 +1,57 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { EmptyState } from '@/components/EmptyState';
+import { Fab } from '@/components/Fab';
 import { TabHeader } from '@/components/headers';
 import { Screen } from '@/components/Screen';
+import { Touchable } from '@/components/Touchable';
+import { navigationRef, type TabProps } from '@/navigation/routes';
+import { MonthBar } from '@/screens/money/MonthBar';
+import { MonthBody } from '@/screens/money/MonthBody';
+import { useNotation } from '@/screens/money/useNotation';
+import { useViewedMonth } from '@/screens/money/useViewedMonth';
+import { space } from '@/theme';
 
-export function BudgetsScreen() {
+import { BudgetCard, describeBudget } from './BudgetCard';
+import { Donut } from './Donut';
+import { useBudgets } from './useBudgets';
+
+export function BudgetsScreen({ route, navigation }: TabProps<'Budgets'>) {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Budgets')} />}>{null}</Screen>;
+  const notation = useNotation();
+  const month = useViewedMonth(route.params?.month);
+  const budgets = useBudgets(month);
+  const add = () => navigationRef.navigate('BudgetEditor', { month });
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Budgets')} />}>
+      <MonthBar month={month} onChange={(next) => navigation.setParams({ month: next })} />
+      <MonthBody>
+        {notation && budgets.length > 0 ? (
+          <View style={styles.cards}>
+            <Donut budgets={budgets} notation={notation} />
+            {budgets.map((budget) => (
+              <Touchable
+                key={budget.category.id}
+                aria-label={describeBudget(budget, notation)}
+                onPress={() => navigationRef.navigate('BudgetEditor', { categoryId: budget.category.id, month })}
+              >
+                <BudgetCard title={budget.category.name} budget={budget} notation={notation} />
+              </Touchable>
+            ))}
+          </View>
+        ) : (
+          <EmptyState
+            icon="pie-chart"
+            title={t('budgets.empty.title')}
+            hint={t('budgets.empty.hint')}
+            action={{ label: t('budgets.empty.action'), onPress: add }}
+          />
+        )}
+      </MonthBody>
+      <Fab label={t('budgets.new')} onPress={add} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ cards: { gap: space.md } });

@@ -1,0 +1,56 @@
+import { formatAmount, type Notation, type Occurrence } from '@family-organizer/household/money';
+import { useTranslation } from 'react-i18next';
+
+import { CheckCircle } from '@/components/CheckCircle';
+import { IconButton } from '@/components/IconButton';
+import { SwipeRow } from '@/components/SwipeRow';
+import { Text } from '@/components/Text';
+import { useReplica } from '@/hooks/useReplica';
+import { useRow } from '@/hooks/useRows';
+import { useToday } from '@/hooks/useToday';
+import { formatDay, momentInWords } from '@/i18n/formats';
+import { navigationRef } from '@/navigation/routes';
+import { AmountRow, rowLayout } from '@/screens/money/AmountRow';
+
+import { deleteBill, toggleOccurrence } from './actions';
+
+export function OccurrenceRow({ occurrence, notation }: { occurrence: Occurrence; notation: Notation }) {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const today = useToday();
+  const { bill, month, status, payments } = occurrence;
+  const [payment] = payments;
+  const payer = useRow('users', payment?.paidBy);
+
+  const amount = formatAmount(occurrence.amountMinor, notation);
+  const caption = payment
+    ? t('bills.paidBy', { name: payer?.displayName ?? t('common.someone'), when: momentInWords(payment.paidAt, today) })
+    : t(`bills.dueOn.${bill.kind}`, { day: formatDay(occurrence.dueDate, today) });
+  const spoken = [bill.name, amount, status === 'overdue' && t('bills.groups.overdue'), caption, bill.note];
+  const edit = () => navigationRef.navigate('BillEditor', { billId: bill.id, month });
+
+  return (
+    <SwipeRow
+      role="checkbox"
+      aria-checked={status === 'paid'}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      onPress={() => toggleOccurrence(replica, occurrence)}
+      onEdit={edit}
+      onDelete={() => void deleteBill(replica, bill, month)}
+      trailing={<IconButton icon="edit-2" color="quiet" label={t('bills.editNamed', { name: bill.name })} onPress={edit} />}
+      style={rowLayout.row}
+    >
+      <CheckCircle checked={status === 'paid'} />
+      <AmountRow title={bill.name} amount={amount}>
+        <Text variant="caption" color={status === 'overdue' ? 'bad' : 'quiet'}>
+          {caption}
+        </Text>
+        {bill.note !== null && (
+          <Text variant="caption" numberOfLines={1}>
+            {bill.note}
+          </Text>
+        )}
+      </AmountRow>
+    </SwipeRow>
+  );
+}

@@ -1,0 +1,38 @@
+import { deleteRow, updateRow, type Bill } from '@family-organizer/household';
+import { monthToEndIn, togglePaid, type Occurrence } from '@family-organizer/household/money';
+import type { Replica } from '@family-organizer/sync';
+import { t } from 'i18next';
+
+import { ask } from '@/components/sheets/ask';
+import { showUndo } from '@/components/toasts';
+import { formatMonth } from '@/i18n/formats';
+import { paymentsByBill } from '@/screens/money/indexes';
+
+export function toggleOccurrence(replica: Replica, occurrence: Occurrence) {
+  const message = occurrence.status === 'paid' ? 'bills.markedUnpaid' : 'bills.markedPaid';
+  showUndo(t(message, { name: occurrence.bill.name }), replica.commit(togglePaid(occurrence, replica.actor())));
+}
+
+/** Asks first, and offers to end a monthly bill instead. Resolves to whether either was done. */
+export async function deleteBill(replica: Replica, bill: Bill, viewed: string): Promise<boolean> {
+  const { id, name } = bill;
+  const endMonth = monthToEndIn(bill, viewed, replica.rows.select(paymentsByBill, id));
+  const month = formatMonth(endMonth ?? viewed);
+  const loss = t(`bills.delete.${bill.kind}`);
+  const answer = await ask({
+    title: t('bills.delete.title', { name }),
+    message: endMonth ? `${loss} ${t('bills.delete.endInstead')}` : loss,
+    choices: [
+      ...(endMonth ? [{ answer: 'end', label: t('bills.delete.end', { month }) }] : []),
+      { answer: 'delete', label: t('common.delete'), kind: 'danger' },
+    ],
+  });
+  if (answer === 'end') {
+    // The schedule that was asked about, whole: another member may have moved its start meanwhile.
+    const { kind, dueDate, dueDay, startMonth } = bill;
+    const ended = updateRow('bills', id, { kind, dueDate, dueDay, startMonth, endMonth });
+    showUndo(t('bills.ended', { name, month }), replica.commit([ended]));
+  }
+  if (answer === 'delete') showUndo(t('bills.deleted', { name }), replica.commit([deleteRow('bills', id)]));
+  return answer !== undefined;
+}

@@ -1,0 +1,70 @@
+import { changedFields, createRow, deleteRow, expenseFields, monthOf, updateRow, type Expense } from '@family-organizer/household';
+import { expenseDraft, readExpenseDraft, suggestedDay, type Notation } from '@family-organizer/household/money';
+import type { Replica } from '@family-organizer/sync';
+import { t } from 'i18next';
+
+import { Button } from '@/components/Button';
+import { DateField } from '@/components/DateField';
+import { FormSheet } from '@/components/sheets/FormSheet';
+import { useCloseSheet } from '@/components/sheets/stack';
+import { TextField } from '@/components/TextField';
+import { showToast, showUndo } from '@/components/toasts';
+import { useForm } from '@/hooks/useForm';
+import { useReplica } from '@/hooks/useReplica';
+import { useToday } from '@/hooks/useToday';
+import { formatMonth } from '@/i18n/formats';
+import { AmountField, describeAmountProblem } from '@/screens/money/AmountField';
+import { useRowId } from '@/screens/money/useRowId';
+
+export function deleteExpense(replica: Replica, { id }: Expense) {
+  showUndo(t('budgets.expense.deleted'), replica.commit([deleteRow('expenses', id)]));
+}
+
+interface Props {
+  categoryId: string;
+  viewed: string;
+  notation: Notation;
+  /** Left out for a new one. */
+  expense?: Expense;
+}
+
+export function ExpenseSheet({ categoryId, viewed, notation, expense }: Props) {
+  const replica = useReplica();
+  const close = useCloseSheet();
+  const today = useToday();
+  const newId = useRowId();
+  const form = useForm(expenseDraft(expense ?? { categoryId, date: suggestedDay(viewed, today) }, notation));
+
+  function save() {
+    const draft = readExpenseDraft(form.values, notation);
+    const fields = form.check(expenseFields, draft.fields, {
+      amountMinor: describeAmountProblem(draft.amountProblem, notation),
+      form: replica.rows.get('budgetCategories', categoryId)?.deletedAt ? t('budgets.expense.budgetGone') : undefined,
+    });
+    if (!fields) return;
+    const changes = changedFields(readExpenseDraft(form.opened, notation).fields, fields);
+    if (!expense) replica.commit([createRow('expenses', newId, fields)]);
+    else if (Object.keys(changes).length > 0) replica.commit([updateRow('expenses', expense.id, changes)]);
+    close();
+    const month = monthOf(fields.date);
+    if (month !== viewed) showToast(t('money.savedIn', { month: formatMonth(month) }));
+  }
+
+  return (
+    <FormSheet title={t(expense ? 'budgets.expense.edit' : 'budgets.expense.new')} form={form} onSubmit={save}>
+      <AmountField label={t('money.amountLabel')} notation={notation} autoFocus={!expense} onSubmitEditing={save} {...form.field('amountMinor')} />
+      <DateField label={t('budgets.expense.date')} {...form.field('date')} />
+      <TextField label={t('money.note')} onSubmitEditing={save} {...form.field('note')} />
+      {expense && (
+        <Button
+          kind="danger"
+          label={t('budgets.expense.delete')}
+          onPress={() => {
+            close();
+            deleteExpense(replica, expense);
+          }}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,25 @@
+import { monthOf } from '@family-organizer/household';
+import { periodsOfBill } from '@family-organizer/household/money';
+import type { RowIndex } from '@family-organizer/sync';
+
+export const everyBill: RowIndex<'bills'> = { table: 'bills' };
+
+export const billsByPeriod: RowIndex<'bills'> = { table: 'bills', keys: periodsOfBill };
+
+export const everyPayment: RowIndex<'billPayments'> = { table: 'billPayments' };
+
+export const paymentKey = (billId: string, month?: string) => (month ? `${billId} ${month}` : billId);
+
+export const paymentsByBill: RowIndex<'billPayments'> = {
+  table: 'billPayments',
+  keys: ({ billId, month }) => [paymentKey(billId), paymentKey(billId, month)],
+};
+
+export const everyCategory: RowIndex<'budgetCategories'> = { table: 'budgetCategories' };
+
+/** Newest first. */
+export const expensesByMonth: RowIndex<'expenses'> = {
+  table: 'expenses',
+  keys: ({ date }) => monthOf(date),
+  compare: (a, b) => (a.date + a.createdAt + a.id > b.date + b.createdAt + b.id ? -1 : 1),
+};
