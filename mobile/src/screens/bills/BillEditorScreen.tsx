@@ -66,13 +66,16 @@ function BillForm({ title, bill, viewed, notation }: Props) {
     const changes = billChanges(readBillDraft(form.opened, notation).fields, fields);
     const dropped = droppedPaidMonth(bill, { ...bill, ...changes }, payments);
     if (!dropped) return changeBill(bill, changes, payments);
-    const field = fields.kind === 'one_off' ? 'kind' : dropped < fields.startMonth ? 'startMonth' : 'endMonth';
+    const field =
+      fields.kind === 'one_off' ? 'kind' : dropped < fields.startMonth ? 'startMonth' : 'endMonth';
     form.setErrors({ [field]: t(`bills.dropsPaidMonth.${fields.kind}`, { month: formatMonth(dropped) }) });
   }
 
   function save() {
     const draft = readBillDraft(form.values, notation);
-    const fields = form.check(billFields, draft.fields, { amountMinor: describeAmountProblem(draft.amountProblem, notation) });
+    const fields = form.check(billFields, draft.fields, {
+      amountMinor: describeAmountProblem(draft.amountProblem, notation),
+    });
     const edits = fields && editsFor(fields);
     if (!edits) return;
     if (edits.length > 0) replica.commit(edits);
@@ -86,7 +89,11 @@ function BillForm({ title, bill, viewed, notation }: Props) {
   }
 
   return (
-    <EditorScreen title={title} onSave={save} onDelete={bill && (async () => (await deleteBill(replica, bill, viewed)) && leave())}>
+    <EditorScreen
+      title={title}
+      onSave={save}
+      onDelete={bill && (async () => (await deleteBill(replica, bill, viewed)) && leave())}
+    >
       <TextField label={t('bills.fields.name')} autoFocus={!bill} {...form.field('name')} />
       <AmountField
         label={t('money.amountLabel')}
@@ -97,7 +104,10 @@ function BillForm({ title, bill, viewed, notation }: Props) {
       <ScheduleFields form={form} viewed={viewed} />
       <SelectField
         label={t('bills.fields.category')}
-        options={[{ value: '', label: t('bills.fields.noCategory') }, ...categories.map(({ id, name }) => ({ value: id, label: name }))]}
+        options={[
+          { value: '', label: t('bills.fields.noCategory') },
+          ...categories.map(({ id, name }) => ({ value: id, label: name })),
+        ]}
         value={categories.find(({ id }) => id === form.values.categoryId)?.id ?? ''}
         onChange={(categoryId) => form.set({ categoryId: categoryId || null })}
       />

@@ -28,7 +28,7 @@ export function BillsScreen({ route, navigation }: TabProps<'Bills'>) {
   const add = () => navigationRef.navigate('BillEditor', { month });
   return (
     <Screen header={<TabHeader title={t('common.tabs.Bills')} />}>
-        {notation && <Reminders month={month} notation={notation} onShow={show} />}
+      {notation && <Reminders month={month} notation={notation} onShow={show} />}
       <MonthBar month={month} onChange={show} />
       <MonthBody>
         {notation && <Totals occurrences={occurrences} notation={notation} />}
@@ -58,7 +58,9 @@ function Groups({ occurrences, notation }: { occurrences: readonly Occurrence[];
         <OccurrenceRow occurrence={occurrence} notation={notation} />
       </CardSlice>
     ));
-    return rows.length > 0 ? [<SectionHeader key={status} title={t(`bills.groups.${status}`)} />, ...rows] : [];
+    return rows.length > 0
+      ? [<SectionHeader key={status} title={t(`bills.groups.${status}`)} />, ...rows]
+      : [];
   });
   return <View>{entries}</View>;
 }

@@ -20,7 +20,9 @@ interface Props extends FieldProps {
 export function MonthField({ around, before, after, noneLabel, ...field }: Props) {
   const { value } = field;
   const options = useMemo(() => {
-    const offered = Array.from({ length: before + 1 + after }, (_, index) => addMonths(around, index - before));
+    const offered = Array.from({ length: before + 1 + after }, (_, index) =>
+      addMonths(around, index - before),
+    );
     const months = [...new Set(value ? [...offered, value] : offered)].sort();
     const named = months.map((month) => ({ value: month, label: formatMonth(month) }));
     return noneLabel ? [{ value: '', label: noneLabel }, ...named] : named;

@@ -24,7 +24,10 @@ export function OccurrenceRow({ occurrence, notation }: { occurrence: Occurrence
 
   const amount = formatAmount(occurrence.amountMinor, notation);
   const caption = payment
-    ? t('bills.paidBy', { name: payer?.displayName ?? t('common.someone'), when: momentInWords(payment.paidAt, today) })
+    ? t('bills.paidBy', {
+        name: payer?.displayName ?? t('common.someone'),
+        when: momentInWords(payment.paidAt, today),
+      })
     : t(`bills.dueOn.${bill.kind}`, { day: formatDay(occurrence.dueDate, today) });
   const spoken = [bill.name, amount, status === 'overdue' && t('bills.groups.overdue'), caption, bill.note];
   const edit = () => navigationRef.navigate('BillEditor', { billId: bill.id, month });
@@ -37,7 +40,14 @@ export function OccurrenceRow({ occurrence, notation }: { occurrence: Occurrence
       onPress={() => toggleOccurrence(replica, occurrence)}
       onEdit={edit}
       onDelete={() => void deleteBill(replica, bill, month)}
-      trailing={<IconButton icon="edit-2" color="quiet" label={t('bills.editNamed', { name: bill.name })} onPress={edit} />}
+      trailing={
+        <IconButton
+          icon="edit-2"
+          color="quiet"
+          label={t('bills.editNamed', { name: bill.name })}
+          onPress={edit}
+        />
+      }
       style={rowLayout.row}
     >
       <CheckCircle checked={status === 'paid'} />

@@ -31,7 +31,10 @@ export function Reminders({ month, notation, onShow }: Props) {
         <Touchable key={side} onPress={() => onShow(reminder.month)} style={[styles.line, styles[tone]]}>
           <Icon name="alert-circle" size={18} color={tone} />
           <Text variant="label" color={tone} style={styles.words}>
-            {t(`bills.${side}`, { count: reminder.count, amount: formatAmount(reminder.amountMinor, notation) })}
+            {t(`bills.${side}`, {
+              count: reminder.count,
+              amount: formatAmount(reminder.amountMinor, notation),
+            })}
           </Text>
           <Icon name="chevron-right" size={18} color={tone} />
         </Touchable>

@@ -19,7 +19,7 @@ interface Props {
 export function ScheduleFields({ form, viewed }: Props) {
   const { t } = useTranslation();
   const { values, errors } = form;
-  // Either end of the schedule can mend the other's error, and setting a field clears its own.
+  // The type or either month can mend an error in the months, and setting a field clears its own.
   const setSpan = (changed: Partial<BillDraft>) =>
     form.set({ startMonth: values.startMonth, endMonth: values.endMonth, ...changed });
   return (
@@ -27,7 +27,12 @@ export function ScheduleFields({ form, viewed }: Props) {
       <FieldFrame label={t('bills.fields.kind')} error={errors.kind}>
         <ChipRow>
           {(['monthly', 'one_off'] as const).map((kind) => (
-            <Chip key={kind} label={t(`bills.kinds.${kind}`)} selected={values.kind === kind} onPress={() => form.set({ kind })} />
+            <Chip
+              key={kind}
+              label={t(`bills.kinds.${kind}`)}
+              selected={values.kind === kind}
+              onPress={() => setSpan({ kind })}
+            />
           ))}
         </ChipRow>
       </FieldFrame>
@@ -35,7 +40,12 @@ export function ScheduleFields({ form, viewed }: Props) {
         <DateField label={t('bills.fields.dueDate')} {...form.field('dueDate')} />
       ) : (
         <>
-          <TextField label={t('bills.fields.dueDay')} hint={t('bills.fields.dueDayHint')} inputMode="numeric" {...form.field('dueDay')} />
+          <TextField
+            label={t('bills.fields.dueDay')}
+            hint={t('bills.fields.dueDayHint')}
+            inputMode="numeric"
+            {...form.field('dueDay')}
+          />
           <MonthField
             label={t('bills.fields.startMonth')}
             around={viewed}

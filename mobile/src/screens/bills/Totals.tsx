@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '@/components/Card';
 import { Text } from '@/components/Text';
 
-export function Totals({ occurrences, notation }: { occurrences: readonly Occurrence[]; notation: Notation }) {
+export function Totals({
+  occurrences,
+  notation,
+}: {
+  occurrences: readonly Occurrence[];
+  notation: Notation;
+}) {
   const { t } = useTranslation();
   const totals = billTotals(occurrences);
   return (

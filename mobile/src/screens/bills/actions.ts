@@ -10,7 +10,10 @@ import { paymentsByBill } from '@/screens/money/indexes';
 
 export function toggleOccurrence(replica: Replica, occurrence: Occurrence) {
   const message = occurrence.status === 'paid' ? 'bills.markedUnpaid' : 'bills.markedPaid';
-  showUndo(t(message, { name: occurrence.bill.name }), replica.commit(togglePaid(occurrence, replica.actor())));
+  showUndo(
+    t(message, { name: occurrence.bill.name }),
+    replica.commit(togglePaid(occurrence, replica.actor())),
+  );
 }
 
 /** Asks first, and offers to end a monthly bill instead. Resolves to whether either was done. */

@@ -16,7 +16,9 @@ function wordsOf({ category, committed, available, usage }: Budget, notation: No
   if (!usage) return { used: t('budgets.committed', { amount }), left: t('budgets.noLimit') };
   return {
     used: t('budgets.committedOf', { amount, limit: formatAmount(category.monthlyLimitMinor, notation) }),
-    left: t(available < 0 ? 'budgets.overBy' : 'budgets.available', { amount: formatAmount(Math.abs(available), notation) }),
+    left: t(available < 0 ? 'budgets.overBy' : 'budgets.available', {
+      amount: formatAmount(Math.abs(available), notation),
+    }),
   };
 }
 
@@ -27,7 +29,15 @@ export function describeBudget(budget: Budget, notation: Notation) {
   return [budget.category.name, percent, used, left].filter(Boolean).join(', ');
 }
 
-export function BudgetCard({ title, budget, notation }: { title: string; budget: Budget; notation: Notation }) {
+export function BudgetCard({
+  title,
+  budget,
+  notation,
+}: {
+  title: string;
+  budget: Budget;
+  notation: Notation;
+}) {
   const styles = useStyles();
   const colors = useColors();
   const { usage } = budget;
@@ -40,10 +50,19 @@ export function BudgetCard({ title, budget, notation }: { title: string; budget:
           {title}
         </Text>
         {usage && (
-          <CircularProgress size={RING} width={4} rotation={0} fill={usage.percent} tintColor={tint} backgroundColor={colors.neutralTint}>
+          <CircularProgress
+            size={RING}
+            width={4}
+            rotation={0}
+            fill={usage.percent}
+            tintColor={tint}
+            backgroundColor={colors.neutralTint}
+          >
             {() => (
               <Text variant="pill" color="title" allowFontScaling={false} style={styles.percent}>
-                {usage.percent > LARGEST_PERCENT_SHOWN ? `${LARGEST_PERCENT_SHOWN}+` : t('budgets.percent', { percent: usage.percent })}
+                {usage.percent > LARGEST_PERCENT_SHOWN
+                  ? `${LARGEST_PERCENT_SHOWN}+`
+                  : t('budgets.percent', { percent: usage.percent })}
               </Text>
             )}
           </CircularProgress>
@@ -51,7 +70,10 @@ export function BudgetCard({ title, budget, notation }: { title: string; budget:
       </View>
       {usage && (
         <View style={styles.track}>
-          <View testID="budget-bar" style={[styles.bar, { width: `${Math.min(usage.percent, 100)}%`, backgroundColor: tint }]} />
+          <View
+            testID="budget-bar"
+            style={[styles.bar, { width: `${Math.min(usage.percent, 100)}%`, backgroundColor: tint }]}
+          />
         </View>
       )}
       <View style={styles.figures}>

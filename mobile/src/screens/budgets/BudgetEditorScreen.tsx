@@ -1,4 +1,11 @@
-import { budgetCategoryFields, changedFields, createRow, deleteRow, updateRow, type BudgetCategory } from '@family-organizer/household';
+import {
+  budgetCategoryFields,
+  changedFields,
+  createRow,
+  deleteRow,
+  updateRow,
+  type BudgetCategory,
+} from '@family-organizer/household';
 import { categoryDraft, readCategoryDraft, type Notation } from '@family-organizer/household/money';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +34,9 @@ export function BudgetEditorScreen({ route }: ScreenProps<'BudgetEditor'>) {
   const notation = useNotation();
   const title = t(categoryId ? 'budgets.edit' : 'budgets.new');
   if (!notation || (categoryId && !category)) return <Missing title={title} />;
-  return <BudgetForm key={categoryId} title={title} category={category} viewed={viewed} notation={notation} />;
+  return (
+    <BudgetForm key={categoryId} title={title} category={category} viewed={viewed} notation={notation} />
+  );
 }
 
 interface Props {
@@ -47,17 +56,24 @@ function BudgetForm({ title, category, viewed, notation }: Props) {
 
   function save() {
     const draft = readCategoryDraft(form.values, notation);
-    const fields = form.check(budgetCategoryFields, draft.fields, { monthlyLimitMinor: describeAmountProblem(draft.amountProblem, notation) });
+    const fields = form.check(budgetCategoryFields, draft.fields, {
+      monthlyLimitMinor: describeAmountProblem(draft.amountProblem, notation),
+    });
     if (!fields) return;
     const changes = changedFields(readCategoryDraft(form.opened, notation).fields, fields);
     // A deleted category never comes back, so its draft is saved as a new one.
     if (!budget) replica.commit([createRow('budgetCategories', newId, fields)]);
-    else if (Object.keys(changes).length > 0) replica.commit([updateRow('budgetCategories', budget.category.id, changes)]);
+    else if (Object.keys(changes).length > 0)
+      replica.commit([updateRow('budgetCategories', budget.category.id, changes)]);
     leave();
   }
 
   async function remove({ id, name }: BudgetCategory) {
-    const question = { title: t('budgets.delete.title', { name }), message: t('budgets.delete.message'), label: t('common.delete') };
+    const question = {
+      title: t('budgets.delete.title', { name }),
+      message: t('budgets.delete.message'),
+      label: t('common.delete'),
+    };
     if (!(await confirm(question))) return;
     leave();
     replica.commit([deleteRow('budgetCategories', id)]);
@@ -65,7 +81,13 @@ function BudgetForm({ title, category, viewed, notation }: Props) {
 
   return (
     <EditorScreen title={title} onSave={save} onDelete={budget && (() => remove(budget.category))}>
-      <ErrorText message={category?.deletedAt && category.updatedBy !== replica.userId ? t('budgets.deletedMeanwhile') : undefined} />
+      <ErrorText
+        message={
+          category?.deletedAt && category.updatedBy !== replica.userId
+            ? t('budgets.deletedMeanwhile')
+            : undefined
+        }
+      />
       <TextField label={t('budgets.fields.name')} autoFocus={!category} {...form.field('name')} />
       <AmountField
         label={t('budgets.fields.limit')}

@@ -34,7 +34,9 @@ export function BudgetsScreen({ route, navigation }: TabProps<'Budgets'>) {
               <Touchable
                 key={budget.category.id}
                 aria-label={describeBudget(budget, notation)}
-                onPress={() => navigationRef.navigate('BudgetEditor', { categoryId: budget.category.id, month })}
+                onPress={() =>
+                  navigationRef.navigate('BudgetEditor', { categoryId: budget.category.id, month })
+                }
               >
                 <BudgetCard title={budget.category.name} budget={budget} notation={notation} />
               </Touchable>

@@ -1,5 +1,11 @@
 import { AVATAR_COLORS } from '@family-organizer/household';
-import { formatAmount, sharesOf, sumAmounts, type Budget, type Notation } from '@family-organizer/household/money';
+import {
+  formatAmount,
+  sharesOf,
+  sumAmounts,
+  type Budget,
+  type Notation,
+} from '@family-organizer/household/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { CircularProgress } from 'react-native-circular-progress';
@@ -39,7 +45,12 @@ export function Donut({ budgets, notation }: { budgets: readonly Budget[]; notat
             />
           );
         })}
-        <Text variant="button" color="title" allowFontScaling={false} style={{ fontSize: Math.min(16, HOLE_CAPACITY / amount.length) }}>
+        <Text
+          variant="button"
+          color="title"
+          allowFontScaling={false}
+          style={{ fontSize: Math.min(16, HOLE_CAPACITY / amount.length) }}
+        >
           {amount}
         </Text>
       </View>
@@ -59,7 +70,13 @@ export function Donut({ budgets, notation }: { budgets: readonly Budget[]; notat
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center', gap: space.xl },
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xl,
+  },
   donut: { width: DIAMETER, height: DIAMETER, alignItems: 'center', justifyContent: 'center' },
   legend: { flexGrow: 1, flexBasis: 150, gap: space.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm },

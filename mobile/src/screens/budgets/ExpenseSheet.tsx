@@ -1,5 +1,18 @@
-import { changedFields, createRow, deleteRow, expenseFields, monthOf, updateRow, type Expense } from '@family-organizer/household';
-import { expenseDraft, readExpenseDraft, suggestedDay, type Notation } from '@family-organizer/household/money';
+import {
+  changedFields,
+  createRow,
+  deleteRow,
+  expenseFields,
+  monthOf,
+  updateRow,
+  type Expense,
+} from '@family-organizer/household';
+import {
+  expenseDraft,
+  readExpenseDraft,
+  suggestedDay,
+  type Notation,
+} from '@family-organizer/household/money';
 import type { Replica } from '@family-organizer/sync';
 import { t } from 'i18next';
 
@@ -39,7 +52,9 @@ export function ExpenseSheet({ categoryId, viewed, notation, expense }: Props) {
     const draft = readExpenseDraft(form.values, notation);
     const fields = form.check(expenseFields, draft.fields, {
       amountMinor: describeAmountProblem(draft.amountProblem, notation),
-      form: replica.rows.get('budgetCategories', categoryId)?.deletedAt ? t('budgets.expense.budgetGone') : undefined,
+      form: replica.rows.get('budgetCategories', categoryId)?.deletedAt
+        ? t('budgets.expense.budgetGone')
+        : undefined,
     });
     if (!fields) return;
     const changes = changedFields(readExpenseDraft(form.opened, notation).fields, fields);
@@ -51,8 +66,18 @@ export function ExpenseSheet({ categoryId, viewed, notation, expense }: Props) {
   }
 
   return (
-    <FormSheet title={t(expense ? 'budgets.expense.edit' : 'budgets.expense.new')} form={form} onSubmit={save}>
-      <AmountField label={t('money.amountLabel')} notation={notation} autoFocus={!expense} onSubmitEditing={save} {...form.field('amountMinor')} />
+    <FormSheet
+      title={t(expense ? 'budgets.expense.edit' : 'budgets.expense.new')}
+      form={form}
+      onSubmit={save}
+    >
+      <AmountField
+        label={t('money.amountLabel')}
+        notation={notation}
+        autoFocus={!expense}
+        onSubmitEditing={save}
+        {...form.field('amountMinor')}
+      />
       <DateField label={t('budgets.expense.date')} {...form.field('date')} />
       <TextField label={t('money.note')} onSubmitEditing={save} {...form.field('note')} />
       {expense && (

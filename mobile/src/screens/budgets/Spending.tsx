@@ -30,7 +30,9 @@ export function Spending({ budget, month, notation }: Props) {
   const today = useToday();
   const { category, expenses, occurrences } = budget;
   const open = (expense?: Expense) =>
-    void openSheet(<ExpenseSheet categoryId={category.id} viewed={month} notation={notation} expense={expense} />);
+    void openSheet(
+      <ExpenseSheet categoryId={category.id} viewed={month} notation={notation} expense={expense} />,
+    );
   return (
     <>
       <BudgetCard title={formatMonth(month)} budget={budget} notation={notation} />
@@ -45,7 +47,10 @@ export function Spending({ budget, month, notation }: Props) {
               onDelete={() => deleteExpense(replica, expense)}
               style={[rowLayout.row, rowLayout.closed]}
             >
-              <AmountRow title={expense.note ?? t('budgets.expense.unnamed')} amount={formatAmount(expense.amountMinor, notation)}>
+              <AmountRow
+                title={expense.note ?? t('budgets.expense.unnamed')}
+                amount={formatAmount(expense.amountMinor, notation)}
+              >
                 <Text variant="caption">{formatDay(expense.date, today)}</Text>
               </AmountRow>
             </SwipeRow>
@@ -53,7 +58,13 @@ export function Spending({ budget, month, notation }: Props) {
         ))}
         {occurrences.length > 0 && <SectionHeader title={t('common.tabs.Bills')} />}
         {occurrences.map(({ bill, amountMinor, dueDate, status }, place) => (
-          <CardSlice key={bill.id} accessible first={place === 0} last={place === occurrences.length - 1} style={[rowLayout.row, rowLayout.closed]}>
+          <CardSlice
+            key={bill.id}
+            accessible
+            first={place === 0}
+            last={place === occurrences.length - 1}
+            style={[rowLayout.row, rowLayout.closed]}
+          >
             <AmountRow title={bill.name} amount={formatAmount(amountMinor, notation)}>
               <Text variant="caption">{`${formatDay(dueDate, today)} · ${t(`bills.groups.${status}`)}`}</Text>
             </AmountRow>

@@ -1,5 +1,10 @@
 import { LIMITS } from '@family-organizer/household';
-import { editableAmount, formatAmount, type AmountProblem, type Notation } from '@family-organizer/household/money';
+import {
+  editableAmount,
+  formatAmount,
+  type AmountProblem,
+  type Notation,
+} from '@family-organizer/household/money';
 import { t } from 'i18next';
 import type { ComponentProps } from 'react';
 import { StyleSheet } from 'react-native';
@@ -8,7 +13,10 @@ import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
 import { space } from '@/theme';
 
-export function AmountField({ notation, ...field }: ComponentProps<typeof TextField> & { notation: Notation }) {
+export function AmountField({
+  notation,
+  ...field
+}: ComponentProps<typeof TextField> & { notation: Notation }) {
   return (
     <TextField
       inputMode={notation.decimals > 0 ? 'decimal' : 'numeric'}

@@ -21,7 +21,11 @@ export function MonthBar({ month, onChange }: Props) {
   const show = (next: string) => onChange(next === present ? undefined : next);
   return (
     <View style={styles.bar}>
-      <IconButton icon="chevron-left" label={t('money.previousMonth')} onPress={() => show(addMonths(month, -1))} />
+      <IconButton
+        icon="chevron-left"
+        label={t('money.previousMonth')}
+        onPress={() => show(addMonths(month, -1))}
+      />
       <View style={styles.middle}>
         <Text variant="heading" role="heading" aria-level={2} aria-live="polite" style={styles.month}>
           {formatMonth(month)}
@@ -34,7 +38,11 @@ export function MonthBar({ month, onChange }: Props) {
           </Touchable>
         )}
       </View>
-      <IconButton icon="chevron-right" label={t('money.nextMonth')} onPress={() => show(addMonths(month, 1))} />
+      <IconButton
+        icon="chevron-right"
+        label={t('money.nextMonth')}
+        onPress={() => show(addMonths(month, 1))}
+      />
     </View>
   );
 }
@@ -43,5 +51,10 @@ const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: space.sm },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
   month: { flexShrink: 1, textAlign: 'center' },
-  today: { minHeight: size.touch, minWidth: size.touch, justifyContent: 'center', paddingHorizontal: space.sm },
+  today: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    justifyContent: 'center',
+    paddingHorizontal: space.sm,
+  },
 });

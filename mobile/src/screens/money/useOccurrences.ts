@@ -12,7 +12,8 @@ export function usePaymentsOf(): PaymentsOf {
   const { rows } = useReplica();
   const payments = useRows(everyPayment);
   return useCallback(
-    (billId, month) => (payments.length > 0 ? rows.select(paymentsByBill, paymentKey(billId, month)) : payments),
+    (billId, month) =>
+      payments.length > 0 ? rows.select(paymentsByBill, paymentKey(billId, month)) : payments,
     [rows, payments],
   );
 }
