@@ -1,6 +1,7 @@
 import { relative } from 'node:path';
 
 import { main } from './lib/commands.js';
+import { undoGlobalLinkToClone } from './lib/globalGitInstall.js';
 import { installPackages } from './lib/install.js';
 import { inRepo } from './lib/paths.js';
 import { buildServer } from './lib/serverBuild.js';
@@ -13,5 +14,9 @@ const isInstallInCheckout = !['pack', 'publish'].includes(command) && relative(p
 
 if (!isInstallInCheckout) {
   delete process.env.QUICK_BUILD;
-  await main(() => installPackages().then(() => Promise.all([buildServer(), buildWeb()])));
+  await main(async () => {
+    await undoGlobalLinkToClone();
+    await installPackages();
+    await Promise.all([buildServer(), buildWeb()]);
+  });
 }

@@ -6,6 +6,15 @@ import { withLock } from './lock.js';
 import { inRepo } from './paths.js';
 import { withProgress } from './progress.js';
 
+/** `npm install --global <git URL>` passes its setting on to the build that it starts. */
+export const IN_PROJECT = [
+  '--global=false',
+  '--location=project',
+  '--no-audit',
+  '--no-fund',
+  '--loglevel=error',
+];
+
 /** npm writes this last, so an install that was cut short has none. */
 const RECORD = inRepo('node_modules/.package-lock.json');
 const SQLITE_ADDON = inRepo('node_modules/better-sqlite3/build/Release/better_sqlite3.node');
@@ -41,9 +50,7 @@ function sqliteLoads() {
 async function runNpmUnless(isDone, title, npmArgs) {
   if (isDone()) return;
   await withLock(inRepo('.cache/install.lock'), async () => {
-    // `npm install --global <git URL>` passes its setting on to the build that it starts.
-    const options = ['--global=false', '--location=project', '--no-audit', '--no-fund', '--loglevel=error'];
-    if (!isDone()) await withProgress(title, () => runNpm([...npmArgs(), ...options]));
+    if (!isDone()) await withProgress(title, () => runNpm([...npmArgs(), ...IN_PROJECT]));
   });
 }
 

@@ -1,15 +1,14 @@
+import cyrillicExt from '@fontsource-variable/nunito/files/nunito-cyrillic-ext-wght-normal.woff2';
+import cyrillic from '@fontsource-variable/nunito/files/nunito-cyrillic-wght-normal.woff2';
+import latinExt from '@fontsource-variable/nunito/files/nunito-latin-ext-wght-normal.woff2';
+import latin from '@fontsource-variable/nunito/files/nunito-latin-wght-normal.woff2';
+import vietnamese from '@fontsource-variable/nunito/files/nunito-vietnamese-wght-normal.woff2';
 import unicodeRanges from '@fontsource-variable/nunito/unicode.json';
 import type { TextStyle } from 'react-native';
 
 import type { FontWeight } from './fonts';
 
-const FILES: Record<keyof typeof unicodeRanges, string> = {
-  'cyrillic-ext': require('@fontsource-variable/nunito/files/nunito-cyrillic-ext-wght-normal.woff2'),
-  cyrillic: require('@fontsource-variable/nunito/files/nunito-cyrillic-wght-normal.woff2'),
-  vietnamese: require('@fontsource-variable/nunito/files/nunito-vietnamese-wght-normal.woff2'),
-  'latin-ext': require('@fontsource-variable/nunito/files/nunito-latin-ext-wght-normal.woff2'),
-  latin: require('@fontsource-variable/nunito/files/nunito-latin-wght-normal.woff2'),
-};
+const FILES = { 'cyrillic-ext': cyrillicExt, cyrillic, vietnamese, 'latin-ext': latinExt, latin };
 
 // The browser fetches a file only once a character in its range is on the screen.
 for (const [subset, url] of Object.entries(FILES)) {
