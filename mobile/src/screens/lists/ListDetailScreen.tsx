@@ -1,5 +1,74 @@
-import { Screen } from '@/components/Screen';
+import { updateRow } from '@family-organizer/household';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-export function ListDetailScreen() {
-  return <Screen>{null}</Screen>;
+import { EmptyState, Placard } from '@/components/EmptyState';
+import { BackHeader } from '@/components/headers';
+import { IconButton } from '@/components/IconButton';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { useReplica } from '@/hooks/useReplica';
+import { useRow } from '@/hooks/useRows';
+import type { ScreenProps } from '@/navigation/routes';
+import { SyncBadge } from '@/screens/sync/SyncBadge';
+
+import { Composer } from './composer/Composer';
+import { ItemList } from './detail/ItemList';
+import { createListView } from './detail/listView';
+import { openListMenu } from './sheets/listMenu';
+import { nameOfMember } from './words';
+
+export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'>) {
+  const { t } = useTranslation();
+  const { listId } = route.params;
+  const replica = useReplica();
+  const list = useRow('shoppingLists', listId);
+  const view = useMemo(() => createListView(replica.rows, listId), [replica, listId]);
+
+  if (list?.deletedAt === null) {
+    const openMenu = () => openListMenu(replica, list, navigation.goBack);
+    return (
+      <Screen
+        header={
+          <BackHeader title={list.name}>
+            <SyncBadge />
+            <IconButton icon="more-vertical" label={t('lists.menu.open')} onPress={openMenu} />
+          </BackHeader>
+        }
+        footer={<Composer key={listId} view={view} />}
+      >
+        <ItemList key={listId} view={view} />
+      </Screen>
+    );
+  }
+
+  const restore = () => replica.commit([updateRow('shoppingLists', listId, {})]);
+  return (
+    <Screen
+      header={
+        <BackHeader title={list?.name ?? t('common.tabs.Lists')}>
+          <SyncBadge />
+        </BackHeader>
+      }
+    >
+      <ScrollBody>
+        {list ? (
+          <View role="alert">
+            <Placard
+              icon="trash-2"
+              title={t('lists.deleted.title', { name: nameOfMember(replica.rows, list.updatedBy) })}
+              hint={t('lists.deleted.hint')}
+              action={{ label: t('lists.deleted.restore'), onPress: restore }}
+            />
+          </View>
+        ) : (
+          <EmptyState
+            icon="shopping-cart"
+            title={t('lists.missing.title')}
+            action={{ label: t('lists.missing.action'), onPress: navigation.goBack }}
+          />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
 }

@@ -1,9 +1,39 @@
+import { LISTS } from '@family-organizer/household/shopping';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { EmptyState } from '@/components/EmptyState';
+import { Fab } from '@/components/Fab';
 import { TabHeader } from '@/components/headers';
-import { Screen } from '@/components/Screen';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { useRows } from '@/hooks/useRows';
+import { size, space } from '@/theme';
+
+import { ListCard } from './ListCard';
+import { openListNameSheet } from './sheets/ListNameSheet';
 
 export function ListsScreen() {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Lists')} />}>{null}</Screen>;
+  const lists = useRows(LISTS);
+  return (
+    <Screen header={<TabHeader title={t('common.tabs.Lists')} />}>
+      <ScrollBody contentContainerStyle={styles.cards}>
+        {lists.map((list) => (
+          <ListCard key={list.id} list={list} />
+        ))}
+        {lists.length === 0 && (
+          <EmptyState
+            icon="shopping-cart"
+            title={t('lists.empty.title')}
+            action={{ label: t('lists.empty.action'), onPress: () => openListNameSheet() }}
+          />
+        )}
+      </ScrollBody>
+      <Fab label={t('lists.newList')} onPress={() => openListNameSheet()} />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  cards: { gap: space.md, paddingTop: space.sm, paddingBottom: size.fabClearance },
+});

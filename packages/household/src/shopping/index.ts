@@ -1,13 +1,13 @@
 export { planAdd, type Plan, type Question } from './adding';
-export { aisleOf, aisleOrderOf, sectionsOf, type Section } from './aisles';
-export { isOne, ONE, stepAmount, type Amount } from './amounts';
-export { planEdit, type LineChanges } from './editing';
+export { aisleOf, aisleOrderOf, sectionsOf } from './aisles';
+export { isOne, stepAmount, type Amount } from './amounts';
+export { planEdit } from './editing';
 export { otherListsWaiting, recentPurchase } from './hints';
-export { LISTS, type ShoppingRows } from './indexes';
+export { BOUGHT_BY_LIST, LISTS, type ShoppingRows } from './indexes';
 export { itemKey } from './itemKey';
 export { boughtLines, currentItems, linesToBuy, type Line } from './lines';
 export { filledLines, readLine, readListText, writeListText, type TextLine } from './listText';
-export { readQuantity, writeQuantity, type QuantityProblem } from './numbers';
+export { readQuantity, writeQuantity } from './numbers';
 export { pasteEdits, previewPaste, type PastedLine } from './pasting';
 export { forgetProduct, knownNames, type Shopper } from './products';
 export { checkWanted, tidyName, type EntryProblem, type Unreadable, type Wanted } from './readEntry';

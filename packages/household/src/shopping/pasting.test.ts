@@ -31,7 +31,7 @@ it('copies a list to another through its text, in order', () => {
   for (const entry of ['Tea — green', '1 kg Rice', '2 bags rice', '6 Eggs', '1 × 3 Musketeers'])
     shop.add(entry);
   const text = writeListText(linesToBuy(shop.rows, MARKET), knownNames(shop.rows));
-  const edits = pasteEdits(preview(shop, text, PHARMACY), shop.as().now);
-  shop.commit(edits.reverse());
+  const edits = pasteEdits(preview(shop, text, PHARMACY));
+  shop.commit(edits);
   expect(shop.toBuy(PHARMACY)).toEqual(['1 Tea (green)', '1 kg + 2 bags Rice', '6 Eggs', '1 3 Musketeers']);
 });

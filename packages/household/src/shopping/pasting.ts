@@ -34,12 +34,6 @@ export function previewPaste(shopper: Shopper, listId: string, lines: readonly T
   });
 }
 
-/** One action for the chosen lines. New items are dated a millisecond apart, which keeps the text's order. */
-export function pasteEdits(chosen: readonly PastedLine[], now: string): Edit[] {
-  return chosen.flatMap((line, index) => {
-    const createdAt = new Date(Date.parse(now) - (chosen.length - 1 - index)).toISOString();
-    return ('edits' in line ? line.edits : []).map((edit) =>
-      'listId' in edit.payload ? { ...edit, payload: { ...edit.payload, createdAt } } : edit,
-    );
-  });
-}
+/** One action for the chosen lines. */
+export const pasteEdits = (chosen: readonly PastedLine[]) =>
+  chosen.flatMap((line) => ('edits' in line ? line.edits : []));

@@ -1,0 +1,75 @@
+import type { ShoppingList } from '@family-organizer/household';
+import { BOUGHT_BY_LIST, linesToBuy } from '@family-organizer/household/shopping';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { memo, useCallback, useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { IconDisc } from '@/components/IconDisc';
+import { Pill } from '@/components/Pill';
+import { SwipeRow } from '@/components/SwipeRow';
+import { Text } from '@/components/Text';
+import { useReplica } from '@/hooks/useReplica';
+import { space } from '@/theme';
+
+import { deleteList } from './actions';
+import { openListMenu } from './sheets/listMenu';
+
+const PREVIEWED = 4;
+
+/** Follows the list only while the card is in view, so that a tick on the open list pays nothing for it. */
+function useContents(listId: string) {
+  const { rows } = useReplica();
+  const focused = useIsFocused();
+  const subscribe = useCallback(
+    (listener: () => void) => (focused ? rows.subscribe(listener) : () => {}),
+    [rows, focused],
+  );
+  return {
+    lines: useSyncExternalStore(subscribe, () => linesToBuy(rows, listId)),
+    anyBought: useSyncExternalStore(subscribe, () => rows.select(BOUGHT_BY_LIST, listId).length > 0),
+  };
+}
+
+export const ListCard = memo(function ListCard({ list }: { list: ShoppingList }) {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const navigation = useNavigation();
+  const { lines, anyBought } = useContents(list.id);
+  const names = lines.slice(0, PREVIEWED).map(({ name }) => name);
+  const preview = names.join(', ') + (lines.length > PREVIEWED ? '…' : '');
+  const allBought = lines.length === 0 && anyBought;
+  const status = allBought ? t('lists.allBought') : t('lists.toBuy', { count: lines.length });
+  return (
+    <Card flush>
+      <SwipeRow
+        aria-label={`${list.name}, ${status}`}
+        onPress={() => navigation.navigate('ListDetail', { listId: list.id })}
+        onEdit={() => openListMenu(replica, list)}
+        onDelete={() => void deleteList(replica, list)}
+        style={styles.card}
+      >
+        <IconDisc icon="shopping-bag" />
+        <View style={styles.beside}>
+          <View style={styles.words}>
+            <Text variant="row" numberOfLines={3}>
+              {list.name}
+            </Text>
+            <Text variant="caption" numberOfLines={2}>
+              {preview || t(allBought ? 'lists.nothingLeft' : 'lists.nothingYet')}
+            </Text>
+          </View>
+          <Pill label={status} tone={allBought ? 'good' : lines.length > 0 ? 'brand' : 'neutral'} />
+        </View>
+      </SwipeRow>
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
+  // The count drops under the name where large text or a narrow screen leaves no room beside it.
+  beside: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
+});

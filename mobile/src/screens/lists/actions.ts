@@ -1,0 +1,71 @@
+import { dayOf, deleteRow, type ShoppingList } from '@family-organizer/household';
+import {
+  currentItems,
+  deleteItems,
+  forgetProduct,
+  type Line,
+  type Plan,
+  type Question,
+  type Shopper,
+} from '@family-organizer/household/shopping';
+import type { Replica } from '@family-organizer/sync';
+import { t } from 'i18next';
+
+import { confirm } from '@/components/sheets/ask';
+import { showUndo } from '@/components/toasts';
+
+import { amountInWords, amountsInWords, joinParts, purchaseInWords } from './words';
+
+export const shopperOf = (replica: Replica): Shopper => ({ ...replica.actor(), rows: replica.rows });
+
+export function answerLabel(question: Question): string {
+  if (question.kind === 'justBought') return t('lists.question.putBack');
+  const amount = amountInWords(question.amount);
+  return t(question.summed ? 'lists.question.increase' : 'lists.question.addBeside', { amount });
+}
+
+function wordQuestion(question: Question, { rows, now }: Shopper) {
+  const { name, amounts, first } = question.line;
+  const label = answerLabel(question);
+  if (question.kind === 'justBought') {
+    const message = joinParts(name, purchaseInWords(rows, first.boughtBy, first.boughtAt, dayOf(now)));
+    return { title: t('lists.question.justBought'), message, label };
+  }
+  const list = rows.get('shoppingLists', first.listId)?.name;
+  const message = t('lists.question.isOnList', { name, list, amount: amountsInWords(amounts) });
+  return { title: t('lists.question.duplicate'), message, label };
+}
+
+/**
+ * Commits a plan, in the same frame unless it needs the member's consent. The list may change while they
+ * think, so the plan is made again after a yes, and they are asked again if it is no longer what they agreed to.
+ */
+export async function carryOut(replica: Replica, makePlan: (shopper: Shopper) => Plan, onDone?: () => void) {
+  let agreedTo: string | undefined;
+  for (;;) {
+    const shopper = shopperOf(replica);
+    const plan = makePlan(shopper);
+    if (plan.kind === 'ready' || answerLabel(plan) === agreedTo) {
+      if (plan.edits.length > 0) replica.commit(plan.edits);
+      return onDone?.();
+    }
+    if (!(await confirm({ ...wordQuestion(plan, shopper), kind: 'primary' }))) return;
+    agreedTo = answerLabel(plan);
+  }
+}
+
+export function deleteLine(replica: Replica, line: Line) {
+  const edits = deleteItems(currentItems(replica.rows, line));
+  if (edits.length > 0) showUndo(t('lists.toasts.deleted', { name: line.name }), replica.commit(edits));
+}
+
+export async function deleteList(replica: Replica, { id, name }: ShoppingList, onConfirmed?: () => void) {
+  const question = { title: t('lists.deleting.title', { name }), message: t('lists.deleting.message') };
+  if (!(await confirm({ ...question, label: t('common.delete') }))) return;
+  onConfirmed?.();
+  showUndo(t('lists.toasts.deleted', { name }), replica.commit([deleteRow('shoppingLists', id)]));
+}
+
+export function forgetSuggestion(replica: Replica, name: string) {
+  showUndo(t('lists.toasts.forgotten', { name }), replica.commit(forgetProduct(shopperOf(replica), name)));
+}

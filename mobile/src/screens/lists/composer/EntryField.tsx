@@ -1,0 +1,63 @@
+import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { font, radius, space, themedStyles, useColors } from '@/theme';
+
+import { submitOnEnter } from './enterKey';
+
+const MOST_LINES_SHOWN = 4;
+
+interface Props {
+  value: string;
+  invalid: boolean;
+  onChange(text: string): void;
+  onSubmit(): void;
+  trailing: ReactNode;
+  ref: Ref<TextInput>;
+}
+
+/** It looks and acts like one line, but is multi-line, because a one-line field drops a paste's line ends. */
+export function EntryField({ value, invalid, onChange, onSubmit, trailing, ref }: Props) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const colors = useColors();
+  return (
+    <View style={styles.frame}>
+      <TextInput
+        ref={ref}
+        multiline
+        aria-label={t('lists.composer.label')}
+        aria-invalid={invalid}
+        placeholder={t('lists.composer.label')}
+        placeholderTextColor={colors.quiet}
+        maxFontSizeMultiplier={2}
+        enterKeyHint="done"
+        value={value}
+        // Some on-screen keyboards report Enter only as the line end that it types.
+        onChangeText={(text) => (text === `${value}\n` ? onSubmit() : onChange(text))}
+        {...submitOnEnter(onSubmit, value.split('\n', MOST_LINES_SHOWN).length)}
+        style={styles.input}
+      />
+      <View style={styles.trailing}>{trailing}</View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1 },
+  input: {
+    ...font(600),
+    fontSize: 16,
+    color: colors.title,
+    minHeight: 48,
+    maxHeight: 140,
+    paddingLeft: space.lg,
+    paddingRight: 48,
+    paddingTop: 13,
+    paddingBottom: 13,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.page,
+  },
+  trailing: { position: 'absolute', right: 2, bottom: 2 },
+}));

@@ -1,0 +1,63 @@
+import { itemKey, type Unreadable, type Wanted } from '@family-organizer/household/shopping';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/FieldFrame';
+import { Pill } from '@/components/Pill';
+import { Text } from '@/components/Text';
+import { useReplica } from '@/hooks/useReplica';
+import { space } from '@/theme';
+
+import { amountLabel, joinParts, otherListsHint, purchaseWarning } from '../words';
+
+interface Props {
+  listId: string;
+  reading: Wanted | Unreadable;
+  error?: string;
+  onKeepAsTyped(): void;
+}
+
+const NUMBER_PROBLEMS = ['ambiguousNumber', 'tooLarge', 'aboveZero'];
+
+/** How the field's text will be understood, and what is already known of it, before it is added. */
+export function Reading({ listId, reading, error, onKeepAsTyped }: Props) {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const wanted = 'problem' in reading ? undefined : reading;
+  const key = itemKey(wanted?.name ?? '');
+  const hint = joinParts(
+    purchaseWarning(replica.rows, key, replica.actor()),
+    otherListsHint(replica.rows, listId, key),
+  );
+  const split = wanted && (wanted.amount !== null || wanted.note !== null);
+  const badNumber = error !== undefined && 'problem' in reading && NUMBER_PROBLEMS.includes(reading.problem);
+  if (!split && hint === '' && error === undefined) return null;
+
+  return (
+    <View style={styles.reading}>
+      <View aria-live="polite" style={styles.words}>
+        {split && (
+          <View style={styles.parts}>
+            <Text variant="label" numberOfLines={1} style={styles.name}>
+              {joinParts(wanted.name, wanted.note)}
+            </Text>
+            {wanted.amount && <Pill tone="brand" label={amountLabel([wanted.amount]) ?? '× 1'} />}
+          </View>
+        )}
+        {hint !== '' && <Text variant="caption">{hint}</Text>}
+        <ErrorText message={error} />
+      </View>
+      {(split || badNumber) && (
+        <Button kind="link" label={t('lists.composer.asTyped')} onPress={onKeepAsTyped} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  reading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xl },
+  words: { flex: 1, paddingVertical: space.xs },
+  parts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  name: { flexShrink: 1 },
+});

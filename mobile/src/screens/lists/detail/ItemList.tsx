@@ -1,0 +1,62 @@
+import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
+import { memo, useCallback, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { space } from '@/theme';
+
+import { Cell } from './Cell';
+import type { Entry } from './entries';
+import { AisleHeading, BoughtHeading, NothingToBuy } from './headings';
+import { ItemRow } from './ItemRow';
+import type { ListView } from './listView';
+import { useScrollToAdded } from './useScrollToAdded';
+
+const keyOf = (entry: Entry) => entry.key;
+const typeOf = (entry: Entry) => entry.type;
+
+export const ItemList = memo(function ItemList({ view }: { view: ListView }) {
+  const list = useRef<FlashListRef<Entry>>(null);
+  const entries = useStore(view.store, (state) => state.entries);
+  useEffect(() => view.connect(), [view]);
+  useScrollToAdded(list, view);
+
+  const renderEntry = useCallback<ListRenderItem<Entry>>(
+    ({ item: entry }) => {
+      if (entry.type === 'line') return <ItemRow entry={entry} view={view} />;
+      if (entry.type === 'aisle') return <AisleHeading entry={entry} view={view} />;
+      if (entry.type === 'boughtHeader') return <BoughtHeading view={view} />;
+      return <NothingToBuy allBought={entry.type === 'allBought'} />;
+    },
+    [view],
+  );
+
+  return (
+    <View
+      style={styles.fill}
+      onTouchStart={view.touchStarted}
+      onTouchEnd={view.touchEnded}
+      onTouchCancel={view.touchEnded}
+    >
+      <FlashList
+        ref={list}
+        data={entries}
+        renderItem={renderEntry}
+        keyExtractor={keyOf}
+        getItemType={typeOf}
+        CellRendererComponent={Cell}
+        drawDistance={250}
+        keyboardShouldPersistTaps="handled"
+        // Not keyboardDismissMode, which in a browser also fires when the list scrolls to a new item.
+        onScrollBeginDrag={Keyboard.dismiss}
+        contentContainerStyle={styles.content}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // The room at the end lets the last rows scroll clear of the undo toast.
+  content: { paddingHorizontal: space.lg, paddingBottom: 120 },
+});

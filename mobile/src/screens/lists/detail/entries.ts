@@ -1,0 +1,76 @@
+import type { Aisle } from '@family-organizer/household';
+import {
+  BOUGHT_BY_LIST,
+  boughtLines,
+  linesToBuy,
+  sectionsOf,
+  type Line,
+  type ShoppingRows,
+} from '@family-organizer/household/shopping';
+
+export interface LineEntry {
+  type: 'line';
+  key: string;
+  line: Line;
+  /** Its place in its card. */
+  first: boolean;
+  last: boolean;
+}
+
+/** One row of the scrolling list. An entry keeps its identity for as long as it draws the same. */
+export type Entry =
+  | LineEntry
+  | { type: 'aisle'; key: string; aisle: Aisle | null }
+  | { type: 'empty' | 'allBought' | 'boughtHeader'; key: string };
+
+const EMPTY: Entry = { type: 'empty', key: 'empty' };
+const ALL_BOUGHT: Entry = { type: 'allBought', key: 'allBought' };
+const BOUGHT_HEADER: Entry = { type: 'boughtHeader', key: 'boughtHeader' };
+
+const aisleEntries = new Map<Aisle | null, Entry>();
+const lineEntries = new WeakMap<Line, LineEntry>();
+
+function aisleEntry(aisle: Aisle | null): Entry {
+  const entry = aisleEntries.get(aisle) ?? { type: 'aisle', key: `aisle ${aisle}`, aisle };
+  aisleEntries.set(aisle, entry);
+  return entry;
+}
+
+function addCard(entries: Entry[], lines: readonly Line[]) {
+  lines.forEach((line, index) => {
+    const first = index === 0;
+    const last = index === lines.length - 1;
+    let entry = lineEntries.get(line);
+    if (entry?.first !== first || entry.last !== last) {
+      // A new key when it is ticked, or the list would scroll after its top row to keep that in view.
+      const key = `${line.first.id} ${line.first.bought}`;
+      lineEntries.set(line, (entry = { type: 'line', key, line, first, last }));
+    }
+    entries.push(entry);
+  });
+}
+
+export function layOut(rows: ShoppingRows, listId: string, showBought: boolean): Entry[] {
+  const list = rows.get('shoppingLists', listId);
+  const entries: Entry[] = [];
+  for (const { aisle, lines } of list ? sectionsOf(rows, list, linesToBuy(rows, listId)) : []) {
+    entries.push(aisleEntry(aisle));
+    addCard(entries, lines);
+  }
+  if (entries.length === 0) entries.push(rows.select(BOUGHT_BY_LIST, listId).length > 0 ? ALL_BOUGHT : EMPTY);
+  entries.push(BOUGHT_HEADER);
+  if (showBought) addCard(entries, boughtLines(rows, listId));
+  return entries;
+}
+
+/** The keys of those lines, and of each aisle heading that they would leave with nothing under it. */
+export function withEmptiedAisles(entries: readonly Entry[], lineKeys: ReadonlySet<string>): Set<string> {
+  const keys = new Set(lineKeys);
+  let heading: string | undefined;
+  for (const entry of entries) {
+    if (entry.type === 'aisle') heading = entry.key;
+    else if (!lineKeys.has(entry.key)) heading = undefined;
+    else if (heading && entry.type === 'line' && entry.last) keys.add(heading);
+  }
+  return keys;
+}

@@ -1,0 +1,65 @@
+import { updateRow, type Aisle, type ShoppingList } from '@family-organizer/household';
+import { aisleOrderOf } from '@family-organizer/household/shopping';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/IconButton';
+import { FormSheet } from '@/components/sheets/FormSheet';
+import { openSheet, useCloseSheet } from '@/components/sheets/stack';
+import { Text } from '@/components/Text';
+import { useForm } from '@/hooks/useForm';
+import { useReplica } from '@/hooks/useReplica';
+
+function AisleOrderSheet({ list }: { list: ShoppingList }) {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const close = useCloseSheet();
+  const form = useForm({ aisleOrder: aisleOrderOf(list) });
+  const { aisleOrder } = form.values;
+
+  function move(aisle: Aisle, to: number) {
+    const others = aisleOrder.filter((other) => other !== aisle);
+    form.set({ aisleOrder: [...others.slice(0, to), aisle, ...others.slice(to)] });
+  }
+  function save() {
+    if (form.dirty) replica.commit([updateRow('shoppingLists', list.id, { aisleOrder })]);
+    close();
+  }
+
+  return (
+    <FormSheet title={t('lists.menu.reorder')} form={form} onSubmit={save}>
+      <Text color="quiet">{t('lists.reorder.hint')}</Text>
+      <View>
+        {aisleOrder.map((aisle, place) => {
+          const name = t(`lists.aisles.${aisle}`);
+          return (
+            <View key={aisle} style={styles.row}>
+              <Text variant="row" style={styles.name}>
+                {name}
+              </Text>
+              <IconButton
+                icon="arrow-up"
+                label={t('lists.reorder.up', { name })}
+                disabled={place === 0}
+                onPress={() => move(aisle, place - 1)}
+              />
+              <IconButton
+                icon="arrow-down"
+                label={t('lists.reorder.down', { name })}
+                disabled={place === aisleOrder.length - 1}
+                onPress={() => move(aisle, place + 1)}
+              />
+            </View>
+          );
+        })}
+      </View>
+    </FormSheet>
+  );
+}
+
+export const openAisleOrderSheet = (list: ShoppingList) => void openSheet(<AisleOrderSheet list={list} />);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  name: { flex: 1 },
+});

@@ -1,0 +1,136 @@
+import { AISLES, changedFields, listItemFields } from '@family-organizer/household';
+import { aisleOf, LISTS, planEdit, type Amount, type Line } from '@family-organizer/household/shopping';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
+
+import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/FieldFrame';
+import { SelectField } from '@/components/SelectField';
+import { FormSheet } from '@/components/sheets/FormSheet';
+import { openSheet, useCloseSheet } from '@/components/sheets/stack';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { showToast } from '@/components/toasts';
+import { useForm } from '@/hooks/useForm';
+import { useReplica } from '@/hooks/useReplica';
+import { useRows } from '@/hooks/useRows';
+import { useToday } from '@/hooks/useToday';
+import { momentInWords } from '@/i18n/formats';
+import { space } from '@/theme';
+
+import { carryOut, deleteLine } from '../actions';
+import { joinParts, nameOfMember, problemInWords } from '../words';
+import { AmountFields, readAmount, typeAmount, type TypedAmount } from './AmountFields';
+
+const { shape } = listItemFields;
+const changeable = z
+  .object({
+    name: shape.name,
+    note: shape.note.unwrap(),
+    amounts: z.array(z.object({ quantity: shape.quantity, unit: shape.unit }).nullable()),
+    listId: shape.listId,
+    aisle: z.enum(AISLES),
+  })
+  .partial();
+
+function ItemEditor({ line }: { line: Line }) {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const close = useCloseSheet();
+  const today = useToday();
+  const lists = useRows(LISTS);
+  const form = useForm({
+    name: line.name,
+    amounts: line.amounts.map<TypedAmount | null>(typeAmount),
+    note: line.note ?? '',
+    aisle: aisleOf(replica.rows, line.key),
+    listId: line.first.listId,
+  });
+  const { amounts } = form.values;
+
+  const setAmount = (place: number, amount: TypedAmount | null) =>
+    form.set({ amounts: amounts.map((other, index) => (index === place ? amount : other)) });
+
+  function save() {
+    const { amounts: typedAmounts, note, ...rest } = changedFields(form.opened, form.values);
+    const read = typedAmounts?.map((typed) => typed && readAmount(typed));
+    const unreadable = read?.find((amount) => amount !== null && 'problem' in amount);
+    const changes = form.check(
+      changeable,
+      { ...rest, amounts: read as Amount[], note: note === undefined ? undefined : note.trim() || null },
+      { amounts: unreadable && problemInWords(unreadable.problem) },
+    );
+    if (!changes) return;
+    const movedTo = lists.find(({ id }) => id === changes.listId)?.name;
+    void carryOut(
+      replica,
+      (shopper) => planEdit(shopper, line, changes),
+      () => {
+        close();
+        if (movedTo !== undefined) showToast(t('lists.toasts.moved', { list: movedTo }));
+      },
+    );
+  }
+
+  function remove() {
+    close();
+    deleteLine(replica, line);
+  }
+
+  const authors = new Set(line.items.map(({ createdBy }) => nameOfMember(replica.rows, createdBy)));
+  return (
+    <FormSheet title={t('lists.editor.title')} form={form} onSubmit={save}>
+      <TextField label={t('lists.editor.name')} onSubmitEditing={save} {...form.field('name')} />
+      <View style={styles.amounts}>
+        {amounts.map(
+          (amount, place) =>
+            amount && (
+              <AmountFields
+                key={place}
+                value={amount}
+                onChange={(value) => setAmount(place, value)}
+                onSubmit={save}
+                onRemove={amounts.filter(Boolean).length > 1 ? () => setAmount(place, null) : undefined}
+              />
+            ),
+        )}
+        <ErrorText message={form.errors.amounts} />
+      </View>
+      <TextField label={t('lists.editor.note')} multiline {...form.field('note')} />
+      <View style={styles.pair}>
+        <SelectField
+          label={t('lists.editor.aisle')}
+          options={AISLES.map((aisle) => ({ value: aisle, label: t(`lists.aisles.${aisle}`) }))}
+          style={styles.half}
+          {...form.field('aisle')}
+        />
+        {lists.length > 1 && (
+          <SelectField
+            label={t('lists.editor.list')}
+            options={lists.map(({ id, name }) => ({ value: id, label: name }))}
+            style={styles.half}
+            {...form.field('listId')}
+          />
+        )}
+      </View>
+      <View style={styles.pair}>
+        <Text variant="caption" style={styles.half}>
+          {joinParts(
+            t('lists.editor.addedBy', { name: [...authors].join(', ') }),
+            momentInWords(line.first.createdAt, today),
+          )}
+        </Text>
+        <Button compact kind="danger" icon="trash-2" label={t('common.delete')} onPress={remove} />
+      </View>
+    </FormSheet>
+  );
+}
+
+export const openItemEditor = (line: Line) => void openSheet(<ItemEditor line={line} />);
+
+const styles = StyleSheet.create({
+  amounts: { gap: space.sm },
+  pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+});
