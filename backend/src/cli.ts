@@ -1,3 +1,4 @@
+import { backupCommand, restoreCommand } from './commands/backups';
 import { resetPasswordCommand } from './commands/resetPassword';
 import { serveCommand } from './commands/serve';
 import { OperatorError } from './errors';
@@ -13,6 +14,18 @@ interface Command {
 
 const COMMANDS: Command[] = [
   { name: 'serve', summary: 'Run the server (the default)', run: serveCommand },
+  {
+    name: 'backup',
+    argument: 'FILE',
+    summary: 'Write all data to one file; the server may be running',
+    run: backupCommand,
+  },
+  {
+    name: 'restore',
+    argument: 'FILE',
+    summary: 'Put a backup in place of all data; stop the server first',
+    run: restoreCommand,
+  },
   {
     name: 'reset-password',
     argument: 'EMAIL',

@@ -13,6 +13,9 @@ import { join } from 'node:path';
 
 import { codeOf, OperatorError } from './errors';
 
+export const SQLITE_FILE = 'family-organizer.db';
+export const SECRET_FILE = 'token-secret';
+
 const OWNER_ONLY = 0o600;
 
 /** Makes the folder if need be, and gives `use` the path of a file in it. */
@@ -30,15 +33,18 @@ function withDataFile<Result>(dataDir: string, name: string, use: (path: string)
 }
 
 /** The file is made here because SQLite would make it, and its journal, readable by everyone. */
-export const sqliteFileIn = (dataDir: string) =>
-  withDataFile(dataDir, 'family-organizer.db', (path) => {
+const privateFileIn = (dataDir: string, name: string) =>
+  withDataFile(dataDir, name, (path) => {
     if (!existsSync(path)) writeFileSync(path, '', { flag: 'a', mode: OWNER_ONLY });
     return path;
   });
 
+export const sqliteFileIn = (dataDir: string) => privateFileIn(dataDir, SQLITE_FILE);
+export const lockFileIn = (dataDir: string) => privateFileIn(dataDir, 'lock');
+
 /** The signing secret, generated on first use. */
 export const secretIn = (dataDir: string) =>
-  withDataFile(dataDir, 'token-secret', (path) => {
+  withDataFile(dataDir, SECRET_FILE, (path) => {
     if (!existsSync(path)) {
       // Linking a finished file means that neither a crash nor a second process can leave half a secret.
       const draft = `${path}.${process.pid}`;

@@ -4,6 +4,8 @@ import { networkInterfaces } from 'node:os';
 import type { FastifyInstance } from 'fastify';
 
 import { buildApp } from './app';
+import { backUpBeforeUpgrade, startDailyBackups } from './backup/automatic';
+import { lockDataFolder } from './backup/lock';
 import { createContext, type Context } from './context';
 import { openDatabase } from './db/database';
 import { migrate } from './db/migrate';
@@ -23,6 +25,7 @@ export interface RunningServer {
 export async function openContext(settings: Settings): Promise<Context> {
   const database = await openDatabase(settings);
   try {
+    await backUpBeforeUpgrade(settings, database);
     await migrate(database);
     return await createContext(settings, database);
   } catch (error) {
@@ -55,15 +58,22 @@ async function listen(app: FastifyInstance, { PORT: port, HOST: host }: Settings
 }
 
 export async function serve(env: Environment): Promise<RunningServer> {
-  const context = await openContext(readSettings(env));
+  const settings = readSettings(env);
+  const unlock = settings.DATABASE_URL ? undefined : await lockDataFolder(settings.DATA_DIR, 'server');
+  const context = await openContext(settings).catch((error) => {
+    unlock?.();
+    throw error;
+  });
   const app = await buildApp(context);
   const tidy = () => prune(context).catch((err) => app.log.warn({ err }, 'Pruning failed'));
   const timer = setInterval(tidy, 6 * 60 * MINUTE_MS);
+  const stopBackups = startDailyBackups(context, app.log);
 
   async function close() {
     clearInterval(timer);
-    await app.close();
+    await Promise.all([app.close(), stopBackups()]);
     await context.db.destroy();
+    unlock?.();
   }
 
   try {

@@ -20,6 +20,11 @@ const settingsSchema = z.object({
   PUBLIC_URL: webAddress.transform((url) => url.replace(/\/+$/, '')).optional(),
   DATA_DIR: folder('data'),
   WEB_DIR: folder(fileURLToPath(new URL('../../mobile/dist', import.meta.url))),
+  BACKUP_DIR: z
+    .string()
+    .transform((path) => resolve(path))
+    .optional(),
+  DAILY_BACKUPS: whole(0).default(14),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'expected a postgres:// address')

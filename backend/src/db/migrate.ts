@@ -21,19 +21,28 @@ export async function readSchemaVersion({ db, dialect }: Database): Promise<numb
   return (await db.selectFrom('schemaVersion').select('version').executeTakeFirstOrThrow()).version;
 }
 
-/** All or nothing, and one node at a time. */
-export async function migrate({ db, dialect }: Database, migrations = MIGRATIONS): Promise<void> {
-  await db.transaction().execute(async (trx) => {
-    if (dialect === 'postgres')
-      await sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(trx);
-    const version = await readSchemaVersion({ db: trx, dialect });
-    if (version > migrations.length) {
-      throw new OperatorError(
-        `The database comes from a newer release (format ${version}, and this release knows ${migrations.length}); upgrade Family Organizer to open it.`,
-      );
-    }
-    if (version === migrations.length) return;
-    for (const migration of migrations.slice(version)) await migration({ db: trx, dialect });
-    await trx.updateTable('schemaVersion').set({ version: migrations.length }).execute();
-  });
+export function refuseNewerSchema(version: number, migrations: readonly Migration[]): void {
+  if (version <= migrations.length) return;
+  throw new OperatorError(
+    `The database comes from a newer release (format ${version}, and this release knows ${migrations.length}); upgrade Family Organizer to open it.`,
+  );
 }
+
+/** Other nodes wait until the transaction ends. On SQLite, any writing transaction has that effect. */
+export async function lockSchema({ db, dialect }: Database): Promise<void> {
+  if (dialect === 'postgres') await sql`select pg_advisory_xact_lock(${sql.lit(MIGRATION_LOCK)})`.execute(db);
+}
+
+/** Call it inside a transaction. */
+export async function applyMigrations(database: Database, migrations: readonly Migration[]): Promise<void> {
+  await lockSchema(database);
+  const version = await readSchemaVersion(database);
+  refuseNewerSchema(version, migrations);
+  if (version === migrations.length) return;
+  for (const migration of migrations.slice(version)) await migration(database);
+  await database.db.updateTable('schemaVersion').set({ version: migrations.length }).execute();
+}
+
+/** All or nothing, and one node at a time. */
+export const migrate = ({ db, dialect }: Database, migrations = MIGRATIONS) =>
+  db.transaction().execute((trx) => applyMigrations({ db: trx, dialect }, migrations));

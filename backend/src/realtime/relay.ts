@@ -2,6 +2,7 @@ import { createAdapter } from '@socket.io/postgres-adapter';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Pool } from 'pg';
 
+import { MARK_NODE_RUNNING } from '../backup/lock';
 import { openClient, openPool } from '../db/postgres';
 
 /** Carries nudges between nodes through PostgreSQL. One that is lost is made up for by the next poll. */
@@ -15,6 +16,8 @@ export function openRelay(url: string, log: FastifyBaseLogger) {
     const client = await openClient(url).catch((error) => {
       if (!closed) throw error;
     });
+    // If the connection has broken, the adapter's own first query reports it.
+    await client?.query(MARK_NODE_RUNNING).catch(() => {});
     if (client && !closed) return Object.assign(client, { release: () => void client.end() });
     await client?.end();
     return new Promise(() => {});

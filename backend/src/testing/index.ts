@@ -8,6 +8,8 @@ import { migrate } from '../db/migrate';
 import { argon2Passwords } from '../services/accounts/passwords';
 import { readSettings, type Environment } from '../settings';
 
+export { restoreSnapshot, takeSnapshot } from './backups';
+
 export interface TestAppOptions {
   /** Settings. Without DATABASE_URL or DATA_DIR, the database is in memory. */
   env?: Environment;

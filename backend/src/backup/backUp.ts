@@ -1,0 +1,74 @@
+import { existsSync, readFileSync, statSync } from 'node:fs';
+import { join } from 'node:path';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+
+import { SECRET_FILE, SQLITE_FILE } from '../dataFolder';
+import { inSnapshot, openDatabase, type Database } from '../db/database';
+import { MIGRATIONS, readSchemaVersion } from '../db/migrate';
+import { codeOf, OperatorError } from '../errors';
+import type { Settings } from '../settings';
+import { toInstant } from '../time';
+import { writeAtomically } from './files';
+import { BadBackup, openBackup, toLines } from './format';
+import { readSnapshot } from './snapshot';
+
+export interface BackupOptions {
+  now?: number;
+  migrations?: typeof MIGRATIONS;
+  signal?: AbortSignal;
+}
+
+function generatedSecret({ TOKEN_SECRET, DATA_DIR }: Settings): string | undefined {
+  const file = join(DATA_DIR, SECRET_FILE);
+  return !TOKEN_SECRET && existsSync(file) ? readFileSync(file, 'utf8') : undefined;
+}
+
+/** Call it inside a transaction, which is what makes the backup one moment's. */
+export async function writeBackup(
+  settings: Settings,
+  database: Database,
+  file: string,
+  { now = Date.now(), migrations, signal }: BackupOptions,
+): Promise<void> {
+  const snapshot = await readSnapshot(database, migrations);
+  const backup = { ...snapshot, createdAt: toInstant(now), secret: generatedSecret(settings) };
+  await writeAtomically(file, (draft) => pipeline(toLines(backup), createGzip(), draft, { signal })).catch(
+    (cause: Error) => {
+      const problem =
+        'syscall' in cause
+          ? `Cannot write ${file} (${codeOf(cause)}); check that its folder is writable and has room.`
+          : `Cannot read the database for a backup (${cause.message}).`;
+      throw new OperatorError(problem, { cause });
+    },
+  );
+}
+
+async function refuseToReplaceOtherFiles(file: string): Promise<void> {
+  if (!existsSync(file)) return;
+  const isBackup =
+    statSync(file).isFile() &&
+    (await openBackup(file).then(
+      () => true,
+      (error) => error instanceof BadBackup && error.problem !== 'foreign',
+    ));
+  if (!isBackup) throw new OperatorError(`${file} exists and is not a backup; choose another name.`);
+}
+
+/** It has a connection of its own, so a running server goes on reading and writing. */
+export async function backUp(settings: Settings, file: string, options: BackupOptions = {}): Promise<void> {
+  const { DATABASE_URL, DATA_DIR } = settings;
+  // A mistyped setting must not put an empty backup in place of a good one.
+  const nothingThere = () =>
+    new OperatorError(
+      `There is no data to back up in ${DATABASE_URL ? 'that database' : DATA_DIR}; give DATA_DIR and DATABASE_URL as the server has them.`,
+    );
+  if (!DATABASE_URL && !existsSync(join(DATA_DIR, SQLITE_FILE))) throw nothingThere();
+  await refuseToReplaceOtherFiles(file);
+
+  const { db, dialect } = await openDatabase(settings);
+  await inSnapshot(db, async (trx) => {
+    if ((await readSchemaVersion({ db: trx, dialect })) === 0) throw nothingThere();
+    await writeBackup(settings, { db: trx, dialect }, file, options);
+  }).finally(() => db.destroy());
+}

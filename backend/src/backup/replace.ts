@@ -1,0 +1,72 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../db/database';
+import { applyMigrations, MIGRATIONS, readSchemaVersion, type Migration } from '../db/migrate';
+import type { Db } from '../db/schema';
+import { beginEpoch } from '../services/sync/epoch';
+import type { Snapshot } from './snapshot';
+import { tablesAt, untyped } from './tables';
+
+/** Gives the function that puts the present sessions and passwords in place of those of the backup. */
+async function setSignInsAside(db: Db) {
+  const run = async (...statements: string[]) => {
+    for (const statement of statements) await sql.raw(statement).execute(db);
+  };
+  await run(
+    `create temporary table "keptSessions" as select * from sessions`,
+    `create temporary table "keptPasswords" as select id, "passwordHash" from accounts`,
+  );
+  return () =>
+    run(
+      `delete from sessions`,
+      `insert into sessions select * from "keptSessions" where "userId" in (select id from accounts)`,
+      `update accounts set "passwordHash" = kept."passwordHash"
+        from "keptPasswords" as kept where kept.id = accounts.id`,
+      `drop table "keptSessions"`,
+      `drop table "keptPasswords"`,
+    );
+}
+
+/** The rows go into the schema that they came from, and the later migrations then run over them. */
+async function load(database: Database, snapshot: Snapshot, migrations: readonly Migration[]) {
+  const db = untyped(database.db);
+  const ofSnapshot = migrations.slice(0, snapshot.schema);
+  await applyMigrations(database, ofSnapshot);
+  for (const table of await tablesAt(ofSnapshot)) {
+    if (table !== 'schemaVersion') await db.deleteFrom(table).execute();
+  }
+  for await (const { table, rows } of snapshot.batches) {
+    if (table !== 'schemaVersion') await db.insertInto(table).values(rows).execute();
+  }
+  await applyMigrations(database, migrations);
+}
+
+/**
+ * Puts a snapshot in place of everything in the database. Call it inside a transaction.
+ *
+ * If the database is a later state of the snapshot, its sessions and passwords stay: a phone that has signed in
+ * since can send back what it holds, and one that was signed out, or a password that was changed, gets no way in.
+ */
+export async function replaceData(
+  database: Database,
+  snapshot: Snapshot,
+  now: number,
+  migrations = MIGRATIONS,
+): Promise<{ keptSignIns: boolean }> {
+  const { db } = database;
+  const version = await readSchemaVersion(database);
+  const keptSignIns =
+    version === migrations.length &&
+    (await db.selectFrom('instance').select('epoch').executeTakeFirst())?.epoch === snapshot.epoch;
+  const putSignInsBack = keptSignIns ? await setSignInsAside(db) : undefined;
+
+  for (const table of (await tablesAt(migrations.slice(0, version))).toReversed()) {
+    await db.schema.dropTable(table).ifExists().execute();
+  }
+  if (version > 0) await db.schema.dropTable('socket_io_attachments').ifExists().execute();
+
+  await load(database, snapshot, migrations);
+  await putSignInsBack?.();
+  await beginEpoch(db, now);
+  return { keptSignIns };
+}

@@ -1,0 +1,57 @@
+import { sql } from 'kysely';
+
+import type { Database } from '../db/database';
+import { MIGRATIONS, readSchemaVersion, refuseNewerSchema } from '../db/migrate';
+import { tablesAt, untyped, type Row } from './tables';
+
+const BATCH_ROWS = 250;
+
+/** Counts of sign-in attempts last a minute, and hold network addresses. */
+const LEFT_OUT = ['attempts'];
+
+export interface Batch {
+  table: string;
+  rows: Row[];
+}
+
+/** Everything in a database at one moment, in a form that is the same for SQLite and PostgreSQL. */
+export interface Snapshot {
+  /** How many migrations the database had had. */
+  schema: number;
+  epoch: string;
+  batches: AsyncIterable<Batch> | Iterable<Batch>;
+}
+
+async function* readSqlite({ db }: Database, table: string): AsyncGenerator<Batch> {
+  let rows: Row[] = [];
+  for await (const row of untyped(db).selectFrom(table).selectAll().stream()) {
+    if (rows.push(row) < BATCH_ROWS) continue;
+    yield { table, rows };
+    rows = [];
+  }
+  if (rows.length > 0) yield { table, rows };
+}
+
+async function* readPostgres({ db }: Database, table: string): AsyncGenerator<Batch> {
+  await sql`declare batches no scroll cursor for select * from ${sql.table(table)}`.execute(db);
+  for (;;) {
+    const { rows } = await sql<Row>`fetch ${sql.lit(BATCH_ROWS)} from batches`.execute(db);
+    if (rows.length === 0) break;
+    yield { table, rows };
+  }
+  await sql`close batches`.execute(db);
+}
+
+/** Call it inside a transaction, and use up the batches before that ends. */
+export async function readSnapshot(database: Database, migrations = MIGRATIONS): Promise<Snapshot> {
+  const schema = await readSchemaVersion(database);
+  refuseNewerSchema(schema, migrations);
+  const { epoch } = await database.db.selectFrom('instance').select('epoch').executeTakeFirstOrThrow();
+  const tables = await tablesAt(migrations.slice(0, schema));
+  const read = database.dialect === 'sqlite' ? readSqlite : readPostgres;
+
+  async function* batches() {
+    for (const table of tables) if (!LEFT_OUT.includes(table)) yield* read(database, table);
+  }
+  return { schema, epoch, batches: batches() };
+}
