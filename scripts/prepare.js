@@ -12,11 +12,9 @@ import { buildWeb } from './lib/webBuild.js';
 const { npm_command: command = '', npm_config_local_prefix: project = '' } = process.env;
 const isInstallInCheckout = !['pack', 'publish'].includes(command) && relative(project, inRepo()) === '';
 
-if (!isInstallInCheckout) {
+await main(async () => {
+  if (isInstallInCheckout) return undoGlobalLinkToClone();
   delete process.env.QUICK_BUILD;
-  await main(async () => {
-    await undoGlobalLinkToClone();
-    await installPackages();
-    await Promise.all([buildServer(), buildWeb()]);
-  });
-}
+  await installPackages();
+  await Promise.all([buildServer(), buildWeb()]);
+});
