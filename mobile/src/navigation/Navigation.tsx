@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { ToastHost } from '@/components/toasts';
+import { useInvitationLinks } from '@/screens/auth/useInvitationLinks';
 import { useColors, useScheme } from '@/theme';
 
 import { linking } from './linking';
@@ -12,6 +13,7 @@ import { navigationRef } from './routes';
 
 export function Navigation() {
   const { t } = useTranslation();
+  useInvitationLinks();
   const colors = useColors();
   const base = useScheme() === 'dark' ? DarkTheme : DefaultTheme;
   const theme = useMemo(

@@ -21,3 +21,24 @@ export const CURRENCIES = KNOWN.filter(({ code }) => !WITHDRAWN.includes(code))
 export const isCurrency = (code: string) => DECIMALS.has(code);
 
 export const currencyDecimals = (code: string) => DECIMALS.get(code) ?? 2;
+
+/** Regions that spend a currency which is not named after them. */
+const SHARED = {
+  EUR: 'AD AT AX BE BG BL CY DE EE ES FI FR GF GP GR HR IE IT LT LU LV MC ME MF MQ MT NL PM PT RE SI SK SM VA XK YT',
+  USD: 'AS BQ EC FM GU MH MP PR PW SV TC TL VG VI',
+  XOF: 'BF BJ CI GW ML NE SN TG',
+  XAF: 'CF CG CM GA GQ TD',
+  XCD: 'AG AI DM GD KN LC MS VC',
+  XPF: 'NC PF WF',
+  XCG: 'CW SX',
+  AUD: 'KI NR TV',
+  GBP: 'GG IM JE',
+  DKK: 'FO GL',
+  CHF: 'LI',
+};
+
+/** A first guess for a new family. Most codes start with the ISO 3166 code of their region. */
+export function currencyOfRegion(region: string): string | undefined {
+  const shared = Object.entries(SHARED).find(([, regions]) => regions.split(' ').includes(region));
+  return shared?.[0] ?? CURRENCIES.find(({ code }) => code.slice(0, 2) === region)?.code;
+}

@@ -1,5 +1,111 @@
-import { Screen } from '@/components/Screen';
+import type { AccountAnswer } from '@family-organizer/household';
+import { useCallback, useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/FieldFrame';
+import { BackHeader } from '@/components/headers';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { openSheet } from '@/components/sheets/stack';
+import { Text } from '@/components/Text';
+import { useClient, useClientState } from '@/hooks/useClient';
+import { useForm } from '@/hooks/useForm';
+import { hostOf } from '@/screens/auth/pendingInvitation';
+import { useServerInfo } from '@/screens/auth/useServerInfo';
+
+import { AppleLinkCard } from './AppleLinkCard';
+import { confirmCall } from './CallSheet';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+import { openExportSheet } from './ExportSheet';
+import { MenuCard } from './MenuCard';
+import { PasswordSheet } from './PasswordSheet';
+import { PersonSummary } from './PersonSummary';
+import { ProfileSheet } from './ProfileSheet';
+import { signOut } from './signOut';
+
+/** How the account signs in. Only the server knows, and the screen does not wait for it. */
+function useSignInMethods() {
+  const { account } = useClient();
+  const [answer, setAnswer] = useState<AccountAnswer>();
+  const reload = useCallback(() => account.load().then(setAnswer, () => {}), [account]);
+  useEffect(() => void reload(), [reload]);
+  return { hasPassword: answer?.hasPassword ?? true, appleLinked: answer?.appleLinked, reload };
+}
 
 export function SettingsScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const client = useClient();
+  const state = useClientState();
+  const { hasPassword, appleLinked, reload } = useSignInMethods();
+  const server = useServerInfo('user' in state ? state.serverUrl : null);
+  const leaving = useForm({});
+  if (!('user' in state)) return null;
+  const { user } = state;
+
+  const signOutElsewhere = () =>
+    confirmCall({
+      title: t('account.elsewhere.title'),
+      message: t('account.elsewhere.message'),
+      label: t('account.elsewhere.confirm'),
+      done: t('account.elsewhere.done'),
+      call: () => client.account.signOutElsewhere(),
+    });
+
+  return (
+    <Screen header={<BackHeader title={t('account.title')} />}>
+      <ScrollBody>
+        <PersonSummary user={user} />
+        <MenuCard
+          entries={[
+            {
+              icon: 'edit-2',
+              label: t('account.profile.title'),
+              onPress: () => void openSheet(<ProfileSheet user={user} />),
+            },
+            {
+              icon: 'lock',
+              label: t(hasPassword ? 'account.password.change' : 'account.password.set'),
+              onPress: () => void openSheet(<PasswordSheet hasPassword={hasPassword} />).then(reload),
+            },
+            { icon: 'smartphone', label: t('account.elsewhere.label'), onPress: signOutElsewhere },
+          ]}
+        />
+        {server?.appleSignIn && appleLinked !== undefined && (
+          <AppleLinkCard linked={appleLinked} onLinked={reload} />
+        )}
+        <MenuCard
+          entries={[
+            state.phase === 'inFamily' && {
+              icon: 'download',
+              label: t('account.export.title'),
+              onPress: openExportSheet,
+            },
+            {
+              icon: 'trash-2',
+              danger: true,
+              label: t('account.delete.label'),
+              onPress: () => void openSheet(<DeleteAccountSheet hasPassword={hasPassword} />),
+            },
+          ]}
+        />
+        <ErrorText message={leaving.error} />
+        <Button
+          kind="secondary"
+          icon="log-out"
+          label={t('account.signOut')}
+          busy={leaving.busy}
+          onPress={() => leaving.send(() => signOut(client))}
+        />
+        <Text variant="caption" style={styles.centred}>
+          {t(server ? 'account.serverAndVersion' : 'account.server', {
+            server: hostOf(state.serverUrl),
+            version: server?.version,
+          })}
+        </Text>
+      </ScrollBody>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

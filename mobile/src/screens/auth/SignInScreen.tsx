@@ -1,5 +1,109 @@
-import { Screen } from '@/components/Screen';
+import { LIMITS } from '@family-organizer/household';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View, type TextInput } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { ErrorText } from '@/components/FieldFrame';
+import { Text } from '@/components/Text';
+import { TextField } from '@/components/TextField';
+import { appleSignIn } from '@/platform/appleSignIn';
+import { fixedServerUrl } from '@/platform/serverAddress';
+import { space } from '@/theme';
+
+import { Banner, InvitationBanner } from './banners';
+import { CodeField, PasswordField } from './fields';
+import { ForgotPassword } from './ForgotPassword';
+import { useSignIn } from './useSignIn';
+import { WelcomePage } from './WelcomePage';
 
 export function SignInScreen() {
-  return <Screen>{null}</Screen>;
+  const { t } = useTranslation();
+  const { form, signingUp, submit, ...signIn } = useSignIn();
+  const email = useRef<TextInput>(null);
+  const password = useRef<TextInput>(null);
+  const thenFocus = { returnKeyType: 'next', submitBehavior: 'submit' } as const;
+
+  return (
+    <WelcomePage title={t('common.appName')} subtitle={t('auth.tagline')}>
+      {signIn.invitation && <InvitationBanner invitation={signIn.invitation} />}
+      {signIn.expired && <Banner icon="clock" text={t('auth.expired')} />}
+      <Card style={styles.form}>
+        {!fixedServerUrl && (
+          <TextField
+            {...form.field('server')}
+            {...thenFocus}
+            label={t('auth.server.label')}
+            hint={t('auth.server.hint')}
+            placeholder={t('auth.server.example')}
+            inputMode="url"
+            autoCapitalize="none"
+            autoCorrect={false}
+            onBlur={signIn.settleServer}
+            onSubmitEditing={() => email.current?.focus()}
+          />
+        )}
+        {signingUp && (
+          <TextField
+            {...form.field('displayName')}
+            {...thenFocus}
+            label={t('auth.yourName')}
+            autoFocus
+            autoComplete="name"
+            autoCapitalize="words"
+            onSubmitEditing={() => email.current?.focus()}
+          />
+        )}
+        <TextField
+          {...form.field('email')}
+          {...thenFocus}
+          ref={email}
+          label={t('auth.email')}
+          inputMode="email"
+          autoComplete="username"
+          autoCapitalize="none"
+          autoCorrect={false}
+          onSubmitEditing={() => password.current?.focus()}
+        />
+        <PasswordField
+          {...form.field('password')}
+          ref={password}
+          label={t('auth.password')}
+          hint={signingUp ? t('auth.passwordHint', { limit: LIMITS.passwordMin }) : undefined}
+          isNew={signingUp}
+          onSubmitEditing={submit}
+        />
+        {signIn.needsCode && (
+          <CodeField {...form.field('code')} hint={t('auth.codeNeeded')} onSubmitEditing={submit} />
+        )}
+        <ErrorText message={form.error} />
+        <View style={styles.actions}>
+          <Button
+            label={t(signingUp ? 'auth.createAccount' : 'auth.signIn')}
+            busy={form.busy}
+            onPress={submit}
+          />
+          {appleSignIn && signIn.offersApple && <appleSignIn.Button onPress={signIn.continueWithApple} />}
+          {!signingUp && <ForgotPassword email={form.values.email} />}
+        </View>
+      </Card>
+      <View style={styles.actions}>
+        <Text variant="caption" style={styles.centred}>
+          {t(signingUp ? 'auth.haveAccount' : 'auth.newHere')}
+        </Text>
+        <Button
+          kind="secondary"
+          label={t(signingUp ? 'auth.signIn' : 'auth.createAccount')}
+          onPress={signIn.switchMode}
+        />
+      </View>
+    </WelcomePage>
+  );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: space.lg },
+  actions: { gap: space.sm },
+  centred: { textAlign: 'center' },
+});

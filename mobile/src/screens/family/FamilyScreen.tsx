@@ -1,9 +1,93 @@
+import { renameFamilyBody, type Family } from '@family-organizer/household';
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { Button } from '@/components/Button';
+import { Placard } from '@/components/EmptyState';
 import { TabHeader } from '@/components/headers';
-import { Screen } from '@/components/Screen';
+import { Screen, ScrollBody } from '@/components/Screen';
+import { SectionHeader } from '@/components/SectionHeader';
+import { openSheet } from '@/components/sheets/stack';
+import { useClient } from '@/hooks/useClient';
+import { useFamily, useIsAdmin, useMembers } from '@/hooks/useMembers';
+import { useSyncStatus } from '@/hooks/useReplica';
+import { MenuCard } from '@/screens/account/MenuCard';
+import { space } from '@/theme';
+
+import { InvitationCard } from './InvitationCard';
+import { LeaveSheet } from './LeaveSheet';
+import { MemberRow } from './MemberRow';
+import { NameSheet } from './NameSheet';
+import { useMemberActions } from './useMemberActions';
 
 export function FamilyScreen() {
   const { t } = useTranslation();
-  return <Screen header={<TabHeader title={t('common.tabs.Family')} />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const client = useClient();
+  const family = useFamily();
+  const isAdmin = useIsAdmin();
+  const complete = useSyncStatus((status) => status.complete);
+
+  const rename = ({ name }: Family) =>
+    void openSheet(
+      <NameSheet
+        title={t('family.rename')}
+        label={t('auth.setup.familyName')}
+        name={name}
+        schema={renameFamilyBody.shape.name}
+        save={(next) => client.family.rename(next)}
+      />,
+    );
+
+  return (
+    <Screen header={<TabHeader title={family?.name ?? t('common.tabs.Family')} />}>
+      <ScrollBody contentContainerStyle={styles.body}>
+        {family ? (
+          <View>
+            <InvitationCard family={family} />
+            <Members />
+          </View>
+        ) : (
+          <Placard icon="download-cloud" title={t('sync.fetching')} hint={t('sync.fetchingHint')} />
+        )}
+        <MenuCard
+          entries={[
+            isAdmin &&
+              !!family && { icon: 'edit-2', label: t('family.rename'), onPress: () => rename(family) },
+            { icon: 'settings', label: t('account.title'), onPress: () => navigation.navigate('Settings') },
+            // What leaving means depends on who else there is, which a first pull has yet to tell.
+            complete && {
+              icon: 'log-out',
+              danger: true,
+              label: t('family.leave.label'),
+              onPress: () => void openSheet(<LeaveSheet />),
+            },
+          ]}
+        />
+      </ScrollBody>
+    </Screen>
+  );
 }
+
+function Members() {
+  const { t } = useTranslation();
+  const members = useMembers();
+  const { addChild } = useMemberActions();
+  const action = useIsAdmin() && <Button kind="link" label={t('family.child.add')} onPress={addChild} />;
+  return (
+    <>
+      <SectionHeader title={t('family.members', { number: members.length })} action={action} />
+      {members.map((member, place) => (
+        <MemberRow
+          key={member.user.id}
+          member={member}
+          first={place === 0}
+          last={place === members.length - 1}
+        />
+      ))}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ body: { paddingTop: space.sm, paddingBottom: space.lg, gap: space.md } });

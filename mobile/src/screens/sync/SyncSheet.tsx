@@ -14,6 +14,7 @@ import { useReplica, useSyncStatus } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, formatDay } from '@/i18n/formats';
 import { describeFailure } from '@/i18n/problems';
+import { openExportSheet } from '@/screens/account/ExportSheet';
 
 import { SetbackList, WaitingList } from './changeLists';
 
@@ -85,6 +86,7 @@ function LostFamilyActions() {
 
   return (
     <>
+      <Button label={t('sync.export')} onPress={openExportSheet} />
       <Button kind="danger" label={t('sync.startAgain.label')} onPress={startAgain} />
     </>
   );

@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import { ask } from '@/components/sheets/ask';
 import { closeAllSheets } from '@/components/sheets/stack';
 import { hideToast, showNotice, showToast } from '@/components/toasts';
+import { showRemoval } from '@/screens/auth/RemovalBanner';
 
 import { describeCause, subjectOf } from './describeChange';
 import { openSyncSheet } from './SyncSheet';
@@ -37,6 +38,8 @@ async function offerListBack(listId: string, replica: Replica) {
 
 function announce(notice: Notice, replica: Replica | null) {
   switch (notice.kind) {
+    case 'removed':
+      return showRemoval(notice);
     case 'storageFailed':
       return showNotice(t('sync.toasts.storageFailed'));
     case 'setbacks':
@@ -54,6 +57,7 @@ export function announceNotices(client: Client): () => void {
       if (state.phase === before.phase && replicaOf(state) === replicaOf(before)) return;
       closeAllSheets();
       hideToast();
+      showRemoval(null);
     }),
     // A moment later, so that the change of state which comes with a notice cannot hide its toast.
     client.onNotice((notice) => void setTimeout(() => announce(notice, replicaOf()))),

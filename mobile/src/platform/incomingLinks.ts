@@ -1,0 +1,13 @@
+import { addEventListener, getLinkingURL } from 'expo-linking';
+
+/** The link that started the app. */
+export const openingLink = (): string | null => getLinkingURL();
+
+/** Links that arrive while the app runs. Returns how to stop. */
+export function watchLinks(onLink: (link: string) => void): () => void {
+  const subscription = addEventListener('url', ({ url }) => onLink(url));
+  return () => subscription.remove();
+}
+
+/** Hands a link to the installed app. Only a phone's browser has any reason to. */
+export const openInApp: ((link: string) => void) | null = null;

@@ -1,0 +1,8 @@
+export const openingLink = (): string | null => location.href;
+
+/** In a browser every link loads a new page. */
+export const watchLinks = () => () => {};
+
+export const openInApp = /Android|iPhone|iPad/.test(navigator.userAgent)
+  ? (link: string) => location.assign(link)
+  : null;

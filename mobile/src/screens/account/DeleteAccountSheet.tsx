@@ -1,0 +1,72 @@
+import { deleteAccountBody } from '@family-organizer/household';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { ErrorText } from '@/components/FieldFrame';
+import { Sheet } from '@/components/sheets/Sheet';
+import { useCloseSheet } from '@/components/sheets/stack';
+import { Text } from '@/components/Text';
+import { useClient, useClientState } from '@/hooks/useClient';
+import { useForm } from '@/hooks/useForm';
+import { PasswordField } from '@/screens/auth/fields';
+import { HandOverSheet } from '@/screens/family/HandOverSheet';
+import { ExportFirstButton } from '@/screens/family/LeaveSheet';
+import { useDeparture } from '@/screens/family/useDeparture';
+
+interface Props {
+  hasPassword: boolean;
+}
+
+export function DeleteAccountSheet(props: Props) {
+  return useClientState().phase === 'inFamily' ? <MemberDeletion {...props} /> : <Deletion {...props} />;
+}
+
+/** Deleting an account leaves its family, so the same things stand in the way. */
+function MemberDeletion(props: Props) {
+  const { t } = useTranslation();
+  const { departure, familyName: family, prepare } = useDeparture();
+  if ('successors' in departure || 'children' in departure) return <HandOverSheet departure={departure} />;
+  const last = departure.kind === 'lastMember';
+  return (
+    <Deletion {...props} prepare={prepare}>
+      <Text>{t(last ? 'family.leave.lastMember' : 'account.delete.leaves', { family })}</Text>
+      {last && <ExportFirstButton />}
+    </Deletion>
+  );
+}
+
+function Deletion({
+  hasPassword,
+  prepare,
+  children,
+}: Props & { prepare?(): Promise<boolean>; children?: ReactNode }) {
+  const { t } = useTranslation();
+  const { account } = useClient();
+  const close = useCloseSheet();
+  const form = useForm({ password: '' });
+
+  function remove() {
+    const body = form.check(deleteAccountBody, hasPassword ? form.values : {});
+    if (!body) return;
+    const call = async () => (!prepare || (await prepare())) && account.delete(body);
+    void form.send(call, { wrong_password: 'password' });
+  }
+
+  return (
+    <Sheet
+      title={t('account.delete.title')}
+      footer={
+        <>
+          <ErrorText message={form.error} />
+          <Button kind="danger" label={t('account.delete.confirm')} busy={form.busy} onPress={remove} />
+          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
+        </>
+      }
+    >
+      <Text>{t('account.delete.message')}</Text>
+      {children}
+      {hasPassword && <PasswordField {...form.field('password')} label={t('auth.password')} />}
+    </Sheet>
+  );
+}

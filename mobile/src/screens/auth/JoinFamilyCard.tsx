@@ -1,0 +1,73 @@
+import { joinBody } from '@family-organizer/household';
+import { readInvitation, type Invitation } from '@family-organizer/household/invitations';
+import { RequestError } from '@family-organizer/sync';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '@/components/Button';
+import { useClient } from '@/hooks/useClient';
+import { useForm } from '@/hooks/useForm';
+import { describeFailure } from '@/i18n/problems';
+import { fixedServerUrl } from '@/platform/serverAddress';
+
+import { OpenInAppButton } from './banners';
+import { ChoiceCard } from './ChoiceCard';
+import { CodeField } from './fields';
+import { codeIn, forgetInvitation, receiveLink } from './pendingInvitation';
+
+interface Props {
+  /** It fills the field and names the family. Joining still takes a tap. */
+  invitation: Invitation | null;
+  serverUrl: string;
+}
+
+export function JoinFamilyCard({ invitation, serverUrl }: Props) {
+  const { t } = useTranslation();
+  const { family } = useClient();
+  const form = useForm({ code: invitation?.code ?? '' });
+  const [familyName, setFamilyName] = useState<string>();
+
+  const invitedWith = invitation?.code;
+  const { setErrors } = form;
+  useEffect(() => {
+    if (!invitedWith) return;
+    family.preview(invitedWith).then(
+      (preview) => setFamilyName(preview.familyName),
+      (error: unknown) => {
+        if (error instanceof RequestError && error.code === 'invalid_code')
+          setErrors({ code: describeFailure(error) });
+      },
+    );
+  }, [family, invitedWith, setErrors]);
+
+  function join() {
+    const pasted = readInvitation(form.values.code);
+    if (pasted && !fixedServerUrl && pasted.serverUrl !== serverUrl)
+      return void receiveLink(form.values.code);
+    const body = form.check(joinBody, { code: codeIn(form.values.code) });
+    if (body) void form.send(() => family.join(body.code));
+  }
+
+  const named = familyName !== undefined && !form.dirty;
+  return (
+    <ChoiceCard
+      icon="mail"
+      title={named ? t('auth.setup.invitedTo', { family: familyName }) : t('auth.setup.invited')}
+    >
+      <CodeField
+        {...form.field('code')}
+        error={form.errors.code ?? form.error}
+        hint={invitation ? undefined : t('auth.setup.codeHint')}
+        onSubmitEditing={join}
+      />
+      <Button
+        kind={form.values.code ? 'primary' : 'secondary'}
+        label={t('auth.setup.join')}
+        busy={form.busy}
+        onPress={join}
+      />
+      {invitation && <OpenInAppButton invitation={invitation} />}
+      {invitation && <Button kind="link" label={t('auth.invitation.decline')} onPress={forgetInvitation} />}
+    </ChoiceCard>
+  );
+}

@@ -1,0 +1,73 @@
+import type { Invitation } from '@family-organizer/household/invitations';
+import type { Client } from '@family-organizer/sync';
+import { t } from 'i18next';
+import { useEffect, useRef, useState } from 'react';
+
+import { confirm } from '@/components/sheets/ask';
+import { showNotice } from '@/components/toasts';
+import { useClient, useClientState } from '@/hooks/useClient';
+import { openingLink, watchLinks } from '@/platform/incomingLinks';
+import { fixedServerUrl } from '@/platform/serverAddress';
+import { signOut } from '@/screens/account/signOut';
+
+import {
+  acceptInvitation,
+  forgetInvitation,
+  hostOf,
+  receiveLink,
+  restoreInvitation,
+  usePendingInvitation,
+} from './pendingInvitation';
+
+/** Anyone can send a link, so it never changes where a password goes without a question. */
+async function agreeOnServer({ serverUrl }: Invitation, client: Client): Promise<boolean> {
+  const state = client.state.getState();
+  const current = 'serverUrl' in state ? state.serverUrl : null;
+  if (serverUrl === current || serverUrl === fixedServerUrl) return true;
+  const signedIn = 'user' in state;
+  const agreed = await confirm({
+    title: t(current ? 'auth.switchServer.title' : 'auth.switchServer.firstTitle'),
+    message: t(signedIn ? 'auth.switchServer.signedIn' : 'auth.switchServer.signedOut', {
+      server: hostOf(serverUrl),
+      current: current && hostOf(current),
+    }),
+    label: t(signedIn ? 'auth.switchServer.signOutAndSwitch' : 'auth.switchServer.use'),
+    kind: 'primary',
+  });
+  return agreed && (!signedIn || (await signOut(client)));
+}
+
+/** Follows invitation links up to Sign in and Family setup, which show the one that is waiting. */
+export function useInvitationLinks() {
+  const client = useClient();
+  const state = useClientState();
+  const { arrived, accepted } = usePendingInvitation();
+  // Read while rendering, because navigation replaces a browser's address as soon as it has mounted.
+  const [opening] = useState(openingLink);
+
+  useEffect(() => {
+    if (!receiveLink(opening)) restoreInvitation().catch(console.warn);
+    return watchLinks(receiveLink);
+  }, [opening]);
+
+  useEffect(() => {
+    if (!arrived) return;
+    usePendingInvitation.setState({ arrived: null });
+    void agreeOnServer(arrived, client).then((agreed) => agreed && acceptInvitation(arrived));
+  }, [arrived, client]);
+
+  const offered = useRef<Invitation>(null);
+  useEffect(() => {
+    if (!accepted || !('user' in state)) return;
+    if (state.phase === 'noFamily' && state.serverUrl === accepted.serverUrl) {
+      offered.current = accepted;
+      return;
+    }
+    forgetInvitation();
+    if (state.phase !== 'inFamily' || offered.current === accepted) return;
+    const family = state.replica.rows.get('families', state.replica.familyId);
+    // Before the first pull there is no telling whose invitation it is, and it is most likely this family's.
+    if (family && family.inviteCode !== accepted.code)
+      showNotice(t('auth.invitation.inFamily', { family: family.name }));
+  }, [accepted, state]);
+}

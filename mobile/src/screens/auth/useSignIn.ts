@@ -1,0 +1,137 @@
+import { signInBody, signUpBody, typedCode } from '@family-organizer/household';
+import { readInvitation, readServerAddress, type Invitation } from '@family-organizer/household/invitations';
+import { RequestError } from '@family-organizer/sync';
+import { t } from 'i18next';
+import { useState } from 'react';
+import { z } from 'zod';
+
+import { useClient, useClientState } from '@/hooks/useClient';
+import { useForm } from '@/hooks/useForm';
+import { appleSignIn } from '@/platform/appleSignIn';
+import { fixedServerUrl, suggestedServerUrl } from '@/platform/serverAddress';
+
+import { acceptInvitation, codeIn, usePendingInvitation } from './pendingInvitation';
+import { useServerInfo } from './useServerInfo';
+
+const FIELD_OF = {
+  wrong_credentials: 'password',
+  email_taken: 'email',
+  invalid_code: 'code',
+} as const;
+
+const readServer = (typed: string) =>
+  fixedServerUrl
+    ? { serverUrl: fixedServerUrl }
+    : readServerAddress(readInvitation(typed)?.serverUrl ?? typed);
+
+function serverUrlIn(typed: string) {
+  const reading = readServer(typed);
+  return 'serverUrl' in reading ? reading.serverUrl : null;
+}
+
+/** The Sign in screen's draft, and the three ways in. Success needs no handling: the screen goes away. */
+export function useSignIn() {
+  const { account } = useClient();
+  const state = useClientState();
+  const signedOut = state.phase === 'signedOut' ? state : null;
+  const invitation = usePendingInvitation(({ accepted }) => accepted);
+  const form = useForm({
+    server: signedOut?.serverUrl ?? suggestedServerUrl,
+    displayName: '',
+    email: signedOut?.expired?.email ?? '',
+    password: '',
+    code: '',
+  });
+  const [signingUp, setSigningUp] = useState(false);
+  const [codeRefused, setCodeRefused] = useState(false);
+  // The address as it stood when the field was last left, so that no half-typed host is called.
+  const [settledUrl, setSettledUrl] = useState(() => serverUrlIn(form.values.server));
+  const server = useServerInfo(settledUrl);
+  const needsCode = codeRefused || (signingUp && server?.invitationRequired === true);
+
+  const [filledFrom, setFilledFrom] = useState<Invitation | null>(null);
+  if (invitation !== filledFrom) {
+    setFilledFrom(invitation);
+    if (invitation) form.set({ server: invitation.serverUrl, code: invitation.code });
+    if (invitation) setSettledUrl(invitation.serverUrl);
+  }
+
+  function settleServer() {
+    const pasted = readInvitation(form.values.server);
+    if (pasted) acceptInvitation(pasted);
+    setSettledUrl(serverUrlIn(form.values.server));
+  }
+
+  /** Words the refusals that mean something of their own here, and passes the others on. */
+  function explain(error: unknown) {
+    const code = error instanceof RequestError ? error.code : null;
+    if (code === 'unreachable') {
+      const offline = t(signedOut?.expired ? 'auth.connectAgain' : 'auth.connectFirst');
+      return form.setErrors({
+        form: offline,
+        server: fixedServerUrl ? undefined : t('auth.server.unreachable'),
+      });
+    }
+    if (code === 'not_the_api' && !fixedServerUrl)
+      return form.setErrors({ server: t('auth.server.notOurs') });
+    if (code === 'invitation_required' || code === 'invalid_code') {
+      setCodeRefused(true);
+      return form.setErrors({
+        code: t(`common.failures.${form.values.code ? 'invalid_code' : 'invitation_required'}`),
+      });
+    }
+    throw error;
+  }
+
+  function enter<Schema extends z.ZodType>(
+    schema: Schema,
+    call: (serverUrl: string, body: z.output<Schema>) => Promise<void>,
+  ) {
+    const reading = readServer(form.values.server);
+    const code = needsCode ? codeIn(form.values.code) : undefined;
+    const found = 'fault' in reading ? { server: t(`auth.server.${reading.fault}`) } : {};
+    const body = form.check(schema, { ...form.values, code }, found);
+    if (body === undefined || 'fault' in reading) return;
+    const { serverUrl } = reading;
+    settleServer();
+    // Family setup then offers the same code, so that it is typed once.
+    if (code) acceptInvitation({ serverUrl, code: typedCode.parse(code) });
+    const attempt = async () => {
+      // A typed address gets no password until it has shown that it is a Family Organizer.
+      if (!fixedServerUrl) await account.checkServer(serverUrl);
+      await call(serverUrl, body);
+    };
+    void form.send(() => attempt().catch(explain), FIELD_OF);
+  }
+
+  const submit = () =>
+    signingUp
+      ? enter(signUpBody, (serverUrl, body) => account.signUp(serverUrl, body))
+      : enter(signInBody, (serverUrl, body) => account.signIn(serverUrl, body));
+
+  const continueWithApple = () =>
+    enter(z.object({ code: typedCode.optional() }), async (serverUrl, { code }) => {
+      const proof = await appleSignIn?.authorize();
+      const invited = invitation?.serverUrl === serverUrl ? invitation.code : undefined;
+      if (proof) await account.signInWithApple(serverUrl, { ...proof, code: code ?? invited });
+    });
+
+  function switchMode() {
+    setSigningUp(!signingUp);
+    setCodeRefused(false);
+    form.setErrors({});
+  }
+
+  return {
+    form,
+    signingUp,
+    needsCode,
+    invitation,
+    expired: Boolean(signedOut?.expired),
+    offersApple: server?.appleSignIn === true,
+    settleServer,
+    submit,
+    continueWithApple,
+    switchMode,
+  };
+}

@@ -1,0 +1,135 @@
+import { dayOf, type Task } from '@family-organizer/household';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MenuRow } from '@/components/MenuRow';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Sheet } from '@/components/sheets/Sheet';
+import { useCloseSheet } from '@/components/sheets/stack';
+import { Text } from '@/components/Text';
+import { useIsAdmin, useMembers, type Member } from '@/hooks/useMembers';
+import { useReplica } from '@/hooks/useReplica';
+import { useToday } from '@/hooks/useToday';
+import { dayInWords, formatDay } from '@/i18n/formats';
+import { navigationRef } from '@/navigation/routes';
+import { PersonSummary } from '@/screens/account/PersonSummary';
+import { space } from '@/theme';
+
+import { useOpenTasks } from './openTasks';
+import { useMemberActions } from './useMemberActions';
+
+const TASKS_SHOWN = 3;
+
+export function MemberSheet({ opened }: { opened: Member }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const close = useCloseSheet();
+  const isAdmin = useIsAdmin();
+  const present = useMembers().find(({ user }) => user.id === opened.user.id);
+  const { user, membership } = present ?? opened;
+
+  useEffect(() => {
+    if (!present) close();
+  }, [present, close]);
+
+  return (
+    <Sheet title={user.displayName} flush>
+      <View style={styles.summary}>
+        <PersonSummary
+          user={user}
+          title={t(`family.roles.${membership.role}`)}
+          details={[
+            user.email ?? t(user.hasAccount ? 'family.noEmail' : 'family.child.noAccount'),
+            t('family.joined', { day: formatDay(dayOf(membership.joinedAt), today) }),
+          ]}
+        />
+      </View>
+      <OpenTasks userId={user.id} />
+      {isAdmin && <AdminActions user={user} membership={membership} />}
+    </Sheet>
+  );
+}
+
+function OpenTasks({ userId }: { userId: string }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const close = useCloseSheet();
+  const tasks = useOpenTasks(userId);
+  const more = tasks.length - TASKS_SHOWN;
+
+  function open(task: Task) {
+    close();
+    navigationRef.navigate('TaskEditor', { taskId: task.id });
+  }
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <SectionHeader
+          title={tasks.length > 0 ? t('family.openTasks', { count: tasks.length }) : t('family.noOpenTasks')}
+        />
+      </View>
+      {tasks.slice(0, TASKS_SHOWN).map((task) => (
+        <MenuRow
+          key={task.id}
+          icon="check-square"
+          label={task.title}
+          caption={task.dueDate ? dayInWords(task.dueDate, today) : undefined}
+          onPress={() => open(task)}
+        />
+      ))}
+      {more > 0 && (
+        <Text variant="caption" style={styles.more}>
+          {t('family.moreTasks', { count: more })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function AdminActions({ user, membership }: Member) {
+  const { t } = useTranslation();
+  const actions = useMemberActions();
+  const isMe = useReplica().userId === user.id;
+  const admins = useMembers().filter((member) => member.membership.role === 'admin');
+  if (isMe && admins.length === 1) return null;
+
+  return (
+    <>
+      <View style={styles.summary}>
+        <SectionHeader title={t('family.manage')} />
+      </View>
+      {!user.hasAccount && (
+        <MenuRow icon="edit-2" label={t('family.child.rename')} onPress={() => actions.renameChild(user)} />
+      )}
+      {user.hasAccount && membership.role === 'member' && (
+        <MenuRow
+          icon="shield"
+          label={t('family.promote.label')}
+          onPress={() => actions.changeRole(user, 'admin')}
+        />
+      )}
+      {membership.role === 'admin' && (
+        <MenuRow
+          icon="shield-off"
+          label={t(isMe ? 'family.stepDown.label' : 'family.demote.label')}
+          onPress={() => actions.changeRole(user, 'member')}
+        />
+      )}
+      {!isMe && (
+        <MenuRow
+          icon="user-minus"
+          danger
+          label={t('family.remove.label')}
+          onPress={() => actions.remove(user)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: { paddingHorizontal: space.md },
+  more: { paddingHorizontal: space.lg },
+});
