@@ -21,5 +21,5 @@ export const everyCategory: RowIndex<'budgetCategories'> = { table: 'budgetCateg
 export const expensesByMonth: RowIndex<'expenses'> = {
   table: 'expenses',
   keys: ({ date }) => monthOf(date),
-  compare: (a, b) => (a.date + a.createdAt + a.id > b.date + b.createdAt + b.id ? -1 : 1),
+  compare: (a, b) => Date.parse(b.date) - Date.parse(a.date) || Date.parse(b.createdAt) - Date.parse(a.createdAt),
 };

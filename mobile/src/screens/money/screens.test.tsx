@@ -1,0 +1,84 @@
+import { addDays, addMonths, dayOf, deleteRow, monthOf, updateRow } from '@family-organizer/household';
+import { screen } from '@testing-library/react-native';
+
+import { fill, press, renderApp } from '@/testing/renderApp';
+
+const today = dayOf(new Date());
+const month = monthOf(today);
+const rent = { name: 'Rent', amountMinor: 10_000, kind: 'monthly', dueDay: 31, startMonth: month };
+const oneOff = (name, dueDate) => ({ name, amountMinor: 500, kind: 'one_off', dueDate, startMonth: monthOf(dueDate) });
+
+async function open(tab, before) {
+  const app = await renderApp({ before, currency: 'EUR' });
+  await press(tab, 'tab');
+  return { ...app, rowsOf: (table) => app.ben.replica.rows.all(table) };
+}
+
+describe('Bills', () => {
+  it('adds a bill once its amount can be read, then pays it and undoes that', async () => {
+    const { sync, rowsOf } = await open('Bills');
+    await press('New bill');
+    await fill('Name', 'Power');
+    await fill('Amount', '-50');
+    await press('One-off');
+    await press('Save');
+    expect(screen.getByText("An amount can't be negative")).toBeOnTheScreen();
+    await fill('Amount', '50,00');
+    await press('Save');
+
+    await press(/^Power/, 'checkbox');
+    expect(screen.getByTestId('bills-outstanding')).toHaveTextContent('€0.00');
+    expect(screen.getByText(/^Paid by Ana/)).toBeOnTheScreen();
+    await press('Undo');
+    await sync();
+    expect(rowsOf('bills')).toMatchObject([{ amountMinor: 5_000, kind: 'one_off', dueDate: today }]);
+    expect(rowsOf('billPayments')).toEqual([]);
+  });
+
+  it('counts urgent bills on the tab, and leads to an earlier month', async () => {
+    await open('Bills', ({ add }) => {
+      add('bills', oneOff('Old', `${addMonths(month, -14)}-01`));
+      add('bills', oneOff('Soon', addDays(today, 3)));
+      add('bills', oneOff('Later', addDays(today, 4)));
+    });
+    expect(screen.getByHintText('2 need attention')).toBeOnTheScreen();
+    await press(/^1 unpaid bill from an earlier month/);
+    expect(screen.getByRole('checkbox', { name: /^Old, €5.00, Overdue/ })).not.toBeChecked();
+  });
+
+  it("keeps a draft, and another member's change to the same bill", async () => {
+    const { ben, sync, rowsOf } = await open('Bills', ({ add }) => add('bills', rent));
+    await press('Edit Rent');
+    await fill('Note', 'By transfer');
+    await sync(() => ben.replica.commit([updateRow('bills', rowsOf('bills')[0].id, { amountMinor: 12_000 })]));
+    await press('Save');
+    await sync();
+    expect(rowsOf('bills')).toMatchObject([{ note: 'By transfer', amountMinor: 12_000 }]);
+  });
+});
+
+describe('Budgets', () => {
+  const addHealth = ({ add }) => {
+    const categoryId = add('budgetCategories', { name: 'Health', monthlyLimitMinor: 20_000 });
+    add('bills', { ...rent, categoryId });
+  };
+
+  it('adds an expense to what the bills commit', async () => {
+    await open('Budgets', addHealth);
+    await press('Health, 50%, €100.00 of €200.00, €100.00 available');
+    await press('Add expense');
+    await fill('Amount', '110');
+    await press('Save');
+    expect(screen.getByText('over by €10.00')).toBeOnTheScreen();
+  });
+
+  it('saves the draft of a budget that another member deleted as a new one', async () => {
+    const { ben, sync, rowsOf } = await open('Budgets', addHealth);
+    await press(/^Health,/);
+    await fill('Monthly limit', '300');
+    await sync(() => ben.replica.commit([deleteRow('budgetCategories', rowsOf('budgetCategories')[0].id)]));
+    expect(screen.getByText(/^Another member deleted this budget/)).toBeOnTheScreen();
+    await press('Save');
+    expect(screen.getByRole('button', { name: 'Health, 0%, €0.00 of €300.00, €300.00 available' })).toBeOnTheScreen();
+  });
+});
