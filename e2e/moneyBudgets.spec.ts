@@ -14,7 +14,7 @@ async function addExpense(page: Page, amount: string, note: string) {
   await button(page, 'Add expense').click();
   await field(page, 'Amount').fill(amount);
   await field(page, 'Note').fill(note);
-  await save(page);
+  await button(page, 'Save expense').click();
   await button(page, 'Back').click();
 }
 
@@ -46,7 +46,7 @@ test('a budget follows its expenses and bills, and its deletion reaches every ph
     await button(page, 'Delete expense').click();
     await page.getByRole('button', { name: /^Dentist/ }).click();
     await field(page, 'Amount').fill('159.99');
-    await save(page);
+    await button(page, 'Save expense').click();
     await expectAccessible(page);
     await button(page, 'Back').click();
     await expect(health).toContainText('€40.01 available');

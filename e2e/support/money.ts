@@ -6,8 +6,7 @@ export const button = (page: Page, name: string) => page.getByRole('button', { n
 
 export const field = (page: Page, label: string) => page.getByLabel(label, { exact: true });
 
-/** The sheet's button while one is open, else the editor's. */
-export const save = (page: Page) => button(page, 'Save').last().click();
+export const save = (page: Page) => button(page, 'Save').click();
 
 /** What is overdue depends on the day, so the phone's calendar is set. Its clock goes on running. */
 export async function openInMidJanuary(page: Page, tab: 'Bills' | 'Budgets') {

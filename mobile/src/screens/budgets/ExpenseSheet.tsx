@@ -69,6 +69,7 @@ export function ExpenseSheet({ categoryId, viewed, notation, expense }: Props) {
     <FormSheet
       title={t(expense ? 'budgets.expense.edit' : 'budgets.expense.new')}
       form={form}
+      submitLabel={t('budgets.expense.save')}
       onSubmit={save}
     >
       <AmountField

@@ -21,5 +21,6 @@ export const everyCategory: RowIndex<'budgetCategories'> = { table: 'budgetCateg
 export const expensesByMonth: RowIndex<'expenses'> = {
   table: 'expenses',
   keys: ({ date }) => monthOf(date),
-  compare: (a, b) => Date.parse(b.date) - Date.parse(a.date) || Date.parse(b.createdAt) - Date.parse(a.createdAt),
+  compare: (a, b) =>
+    Date.parse(b.date) - Date.parse(a.date) || Date.parse(b.createdAt) - Date.parse(a.createdAt),
 };

@@ -6,7 +6,13 @@ import { fill, press, renderApp } from '@/testing/renderApp';
 const today = dayOf(new Date());
 const month = monthOf(today);
 const rent = { name: 'Rent', amountMinor: 10_000, kind: 'monthly', dueDay: 31, startMonth: month };
-const oneOff = (name, dueDate) => ({ name, amountMinor: 500, kind: 'one_off', dueDate, startMonth: monthOf(dueDate) });
+const oneOff = (name, dueDate) => ({
+  name,
+  amountMinor: 500,
+  kind: 'one_off',
+  dueDate,
+  startMonth: monthOf(dueDate),
+});
 
 async function open(tab, before) {
   const app = await renderApp({ before, currency: 'EUR' });
@@ -50,7 +56,9 @@ describe('Bills', () => {
     const { ben, sync, rowsOf } = await open('Bills', ({ add }) => add('bills', rent));
     await press('Edit Rent');
     await fill('Note', 'By transfer');
-    await sync(() => ben.replica.commit([updateRow('bills', rowsOf('bills')[0].id, { amountMinor: 12_000 })]));
+    await sync(() =>
+      ben.replica.commit([updateRow('bills', rowsOf('bills')[0].id, { amountMinor: 12_000 })]),
+    );
     await press('Save');
     await sync();
     expect(rowsOf('bills')).toMatchObject([{ note: 'By transfer', amountMinor: 12_000 }]);
@@ -68,7 +76,7 @@ describe('Budgets', () => {
     await press('Health, 50%, €100.00 of €200.00, €100.00 available');
     await press('Add expense');
     await fill('Amount', '110');
-    await press('Save');
+    await press('Save expense');
     expect(screen.getByText('over by €10.00')).toBeOnTheScreen();
   });
 
@@ -79,6 +87,8 @@ describe('Budgets', () => {
     await sync(() => ben.replica.commit([deleteRow('budgetCategories', rowsOf('budgetCategories')[0].id)]));
     expect(screen.getByText(/^Another member deleted this budget/)).toBeOnTheScreen();
     await press('Save');
-    expect(screen.getByRole('button', { name: 'Health, 0%, €0.00 of €300.00, €300.00 available' })).toBeOnTheScreen();
+    expect(
+      screen.getByRole('button', { name: 'Health, 0%, €0.00 of €300.00, €300.00 available' }),
+    ).toBeOnTheScreen();
   });
 });
