@@ -1,3 +1,4 @@
+import { NativeModules } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
@@ -33,3 +34,14 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: box(56),
   };
 });
+
+// Android's date and time dialogs are native modules. A test that opens one says what the user picks.
+for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'MaterialTimePicker']) {
+  jest.doMock(`@react-native-community/datetimepicker/src/specs/NativeModule${picker}`, () => ({
+    __esModule: true,
+    default: { open: jest.fn(), dismiss: jest.fn() },
+  }));
+}
+
+// The preset ends each native animation on a timer of its own, outside any `act`.
+NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => {});

@@ -42,6 +42,8 @@ function announce(notice: Notice, replica: Replica | null) {
       return showRemoval(notice);
     case 'storageFailed':
       return showNotice(t('sync.toasts.storageFailed'));
+    case 'changesDamaged':
+      return showNotice(t('sync.toasts.changesDamaged', { count: notice.actions }));
     case 'setbacks':
       return replica && announceSetbacks(notice.setbacks, replica);
     case 'addedToDeletedList':
