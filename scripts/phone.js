@@ -5,7 +5,7 @@ import { allowTypeScript, setUp } from './lib/setUp.js';
 await main(async () => {
   await setUp({ web: false });
   await allowTypeScript();
-  const { lanAddress } = await import('../backend/src/commands/serve');
+  const { lanAddress } = await import('../backend/src/addresses');
 
   const { PUBLIC_URL, PORT, HOST } = process.env;
   const host = HOST && HOST !== '0.0.0.0' && HOST !== '::' ? HOST : lanAddress();

@@ -1,8 +1,8 @@
 import type { AddressInfo } from 'node:net';
-import { networkInterfaces } from 'node:os';
 
 import type { FastifyInstance } from 'fastify';
 
+import { everyInterface } from './addresses';
 import { buildApp } from './app';
 import { backUpBeforeUpgrade, startDailyBackups } from './backup/automatic';
 import { lockDataFolder } from './backup/lock';
@@ -33,14 +33,6 @@ export async function openContext(settings: Settings): Promise<Context> {
     throw error;
   }
 }
-
-/** `::` takes IPv4 too, but fails on a machine that has no IPv6. */
-const everyInterface = () =>
-  Object.values(networkInterfaces())
-    .flat()
-    .some((address) => address?.family === 'IPv6')
-    ? '::'
-    : '0.0.0.0';
 
 async function listen(app: FastifyInstance, { PORT: port, HOST: host }: Settings): Promise<number> {
   // Fastify would log an address of its own beside the one that the command prints.

@@ -1,30 +1,17 @@
-import { isIPv6 } from 'node:net';
-import { networkInterfaces } from 'node:os';
-
 import { renderUnicodeCompact } from 'uqr';
 
+import { addressesOf } from '../addresses';
 import { serve } from '../server';
 import type { Environment, Settings } from '../settings';
 
-const VIRTUAL_INTERFACE = /^(docker|br-|veth|virbr|vmnet|vEthernet)/;
-
-export function lanAddress(): string | undefined {
-  return Object.entries(networkInterfaces())
-    .flatMap(([name, addresses = []]) => (VIRTUAL_INTERFACE.test(name) ? [] : addresses))
-    .find(({ family, internal }) => family === 'IPv4' && !internal)?.address;
-}
-
-function greeting({ HOST, PUBLIC_URL }: Settings, port: number): string {
-  const urlOf = (host: string) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
-  const everywhere = HOST === undefined || HOST === '0.0.0.0' || HOST === '::';
-  const here = urlOf(everywhere ? 'localhost' : HOST);
-  const lan = everywhere ? lanAddress() : undefined;
-  const forPhones = PUBLIC_URL ?? (lan && urlOf(lan));
+function greeting(settings: Settings, port: number): string {
+  const { local, lan } = addressesOf(settings, port);
+  const forPhones = settings.PUBLIC_URL ?? lan;
   return [
-    `Family Organizer is running at ${here}`,
+    `Family Organizer is running at ${local}`,
     ...(forPhones ? [`On a phone, open ${forPhones} or scan this code:`] : []),
     '',
-    renderUnicodeCompact(forPhones ?? here, { border: 2 }),
+    renderUnicodeCompact(forPhones ?? local, { border: 2 }),
   ].join('\n');
 }
 

@@ -54,7 +54,7 @@ const membership = z
 function rowOf(table: PushedTable) {
   const { fields, normalized } = describeTable(table);
   return z
-    .object({
+    .strictObject({
       id,
       familyId: id,
       ...fields.shape,
@@ -83,7 +83,7 @@ export const answers = {
     protocol: z.int(),
     appleSignIn: z.boolean(),
     invitationRequired: z.boolean(),
-    publicUrl: z.string().optional(),
+    publicUrl: z.string().nullable().describe('A better address for other devices than the one called.'),
   }),
   session: z.object({ accessToken: z.string(), refreshToken: z.string(), user }),
   account: z.object({ user, hasPassword: z.boolean(), appleLinked: z.boolean() }),

@@ -1,11 +1,18 @@
 import { PROTOCOL_VERSION, type ServerInfo } from '@family-organizer/household';
+import type { FastifyRequest } from 'fastify';
 
 import { version } from '../../package.json';
+import { addressesOf, isLoopback } from '../addresses';
 import type { Context } from '../context';
 import { ping } from '../db/database';
 import { invitationRequired } from '../services/accounts/signIn';
 import { answers } from './answers';
 import type { AddRoute } from './route';
+
+/** An invitation made at localhost would be of no use on any other device. */
+function lanUrlFor({ hostname, socket }: FastifyRequest, { settings }: Context): string | undefined {
+  return isLoopback(hostname) && socket.localPort ? addressesOf(settings, socket.localPort).lan : undefined;
+}
 
 export function serverRoutes(route: AddRoute, context: Context): void {
   route('GET /health', {
@@ -22,13 +29,13 @@ export function serverRoutes(route: AddRoute, context: Context): void {
     summary: "Get the server's version and the ways to sign up",
     guards: ['anonymous'],
     answer: answers.server,
-    handle: async (): Promise<ServerInfo> => ({
+    handle: async (request): Promise<ServerInfo> => ({
       product: 'family-organizer',
       version,
       protocol: PROTOCOL_VERSION,
       appleSignIn: context.settings.APPLE_CLIENT_ID !== undefined,
       invitationRequired: await invitationRequired(context),
-      publicUrl: context.settings.PUBLIC_URL,
+      publicUrl: context.settings.PUBLIC_URL ?? lanUrlFor(request, context) ?? null,
     }),
   });
 }

@@ -27,7 +27,11 @@ export function syncRoutes(route: AddRoute, context: Context): void {
   route('GET /sync/pull', {
     summary: 'Get the rows that changed after a cursor, a page at a time',
     guards: ['signedIn'],
-    querystring: z.object({ membershipId, since: unlessBlank(z.iso.datetime({ offset: true })) }),
+    querystring: z.object({
+      membershipId,
+      since: unlessBlank(z.iso.datetime({ offset: true })),
+      withPeople: z.stringbool().optional().describe('Add the family and all of its people to this page.'),
+    }),
     answer: answers.pull,
     handle: ({ caller, query }) => pull(context, caller, query),
   });

@@ -73,3 +73,13 @@ export async function readPage(db: Db, familyId: string, after: number) {
   }
   return { changes, last };
 }
+
+/** The tables that are never pushed, whole. */
+export async function readPeople(db: Db, familyId: string): Promise<Partial<RowsByTable>> {
+  const tables: Record<string, unknown[]> = {};
+  for (const table of ['families', 'users', 'memberships'] as const) {
+    const records = await SELECT_RANGE[table](db, familyId, 0, Number.MAX_SAFE_INTEGER);
+    tables[table] = records.map((record) => toRow(table, record));
+  }
+  return tables;
+}

@@ -6,11 +6,13 @@ import type { Db } from '../../db/schema';
 import { toInstant } from '../../time';
 import { readCaller, type Caller } from '../accounts/sessions';
 import { findEndedMembership } from './membership';
-import { noRows, readPage } from './page';
+import { noRows, readPage, readPeople } from './page';
 
 interface PullQuery {
   since?: string;
   membershipId?: string;
+  /** So that a new device knows its family from the first page, though it joined after years of rows. */
+  withPeople?: boolean;
 }
 
 const NO_ROWS = noRows();
@@ -43,13 +45,15 @@ async function readAnswer(db: Db, caller: Caller, query: PullQuery, after: numbe
     };
   }
   const { changes, last } = await readPage(db, caller.familyId, after);
+  if (query.withPeople) Object.assign(changes, await readPeople(db, caller.familyId));
   if (last === undefined || last === caller.clock) return { ...answer, changes };
   return { ...answer, changes, cursor: toInstant(last), hasMore: true };
 }
 
 export async function pull({ db, now }: Context, caller: Caller, query: PullQuery): Promise<PullAnswer> {
   const after = query.since === undefined ? 0 : Date.parse(query.since);
-  if (isCurrent(caller, query) && after >= (caller.clock ?? 0)) return upToDate(caller, now());
+  const idle = isCurrent(caller, query) && after >= (caller.clock ?? 0) && !query.withPeople;
+  if (idle) return upToDate(caller, now());
   // The caller is read again, so that the membership, the clock and the rows are all of one moment.
   return inSnapshot(db, async (trx) =>
     readAnswer(trx, await readCaller(trx, caller.sessionId), query, after, now()),
