@@ -121,7 +121,7 @@ test('two members pay one bill offline, and nothing unpaid is missed', async ({
   });
 
   await test.step('the line leads to an earlier month, whose bill stays paid when it is moved', async () => {
-    await first.getByRole('button', { name: /1 unpaid bill from an earlier month · €84.00/ }).click();
+    await first.getByRole('button', { name: /1 earlier bill unpaid · €84.00/ }).click();
     await expect(heading(first, 'Overdue')).toBeVisible();
     await bill(first, 'Dentist').press('Space');
     await button(first, 'Edit Dentist').click();

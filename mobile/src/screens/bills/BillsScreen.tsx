@@ -28,9 +28,10 @@ export function BillsScreen({ route, navigation }: TabProps<'Bills'>) {
   const add = () => navigationRef.navigate('BillEditor', { month });
   return (
     <Screen header={<TabHeader title={t('common.tabs.Bills')} />}>
-      {notation && <Reminders month={month} notation={notation} onShow={show} />}
       <MonthBar month={month} onChange={show} />
       <MonthBody>
+        {/* Under the arrows, which would otherwise move from under a finger as a line comes and goes. */}
+        {notation && <Reminders month={month} notation={notation} onShow={show} />}
         {notation && <Totals occurrences={occurrences} notation={notation} />}
         {notation && occurrences.length > 0 ? (
           <Groups occurrences={occurrences} notation={notation} />

@@ -92,7 +92,7 @@ export function BudgetCard({
 
 const useStyles = themedStyles((colors) => ({
   top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   percent: { fontSize: 12 },
   track: { height: 10, borderRadius: radius.pill, backgroundColor: colors.neutralTint },
   bar: { height: '100%', borderRadius: radius.pill },

@@ -81,5 +81,5 @@ const styles = StyleSheet.create({
   legend: { flexGrow: 1, flexBasis: 150, gap: space.sm },
   entry: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   swatch: { width: 12, height: 12, borderRadius: 4 },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

@@ -48,7 +48,7 @@ describe('Bills', () => {
       add('bills', oneOff('Later', addDays(today, 4)));
     });
     expect(screen.getByHintText('2 need attention')).toBeOnTheScreen();
-    await press(/^1 unpaid bill from an earlier month/);
+    await press(/^1 earlier bill unpaid/);
     expect(screen.getByRole('checkbox', { name: /^Old, €5.00, Overdue/ })).not.toBeChecked();
   });
 
