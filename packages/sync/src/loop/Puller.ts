@@ -28,6 +28,7 @@ export class Puller {
       if (!restored) return 'inStep';
 
       const revived = revivedMembers(ledger.copy, restored, line.member);
+      ledger.setRevived(revived.userIds);
       if (revived.userIds.length === 0) {
         ledger.changeEpoch(restored, await giveBack(line, ledger.copy, restored, this.newId));
         this.restored = null;

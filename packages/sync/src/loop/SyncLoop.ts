@@ -38,6 +38,7 @@ const needsPull = (error: unknown) =>
  * their `syncedAt`, so a push may safely overtake a slow pull.
  */
 export class SyncLoop {
+  roundsInStep = 0;
   private readonly scheduler: Scheduler;
   private readonly pusher: Pusher;
   private readonly puller: Puller;
@@ -131,7 +132,10 @@ export class SyncLoop {
       const result = await this.exchange();
       if (result === 'removed') await this.hooks.onRemoved();
       if (this.stopped) return true;
-      if (result === 'inStep') this.time.lastSyncedAt = instantAt(this.time.now());
+      if (result === 'inStep') {
+        this.roundsInStep++;
+        this.time.lastSyncedAt = instantAt(this.time.now());
+      }
       this.ledger.setConnection(result === 'inStep' ? 'online' : 'awaitingAdmin');
       this.nudges?.reopen();
       return true;

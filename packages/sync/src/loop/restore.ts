@@ -24,9 +24,8 @@ export function revivedMembers(held: ServerCopy, restored: ServerCopy, { members
 
 function isNewer(row: HeldRow, theirs: HeldRow | undefined): boolean {
   if (!theirs) return true;
-  return row.updatedAt === theirs.updatedAt
-    ? row.syncedAt > theirs.syncedAt
-    : row.updatedAt > theirs.updatedAt;
+  if (row.updatedAt !== theirs.updatedAt) return row.updatedAt > theirs.updatedAt;
+  return row.syncedAt > theirs.syncedAt || (row.deletedAt !== null && theirs.deletedAt === null);
 }
 
 /** Whole rows and tombstones at their old stamps, parents first. */

@@ -1,4 +1,4 @@
-import type { ChangeResult, PushedRow, TableName } from '@family-organizer/household';
+import { sameValue, type ChangeResult, type PushedRow, type TableName } from '@family-organizer/household';
 import { applyChange, type Author } from '@family-organizer/household/changes';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
@@ -36,6 +36,7 @@ export class Ledger {
   readonly shown: RowStore;
   readonly status: StoreApi<SyncStatus>;
   private connection: Connection = 'connecting';
+  private revivedUserIds: readonly string[] = [];
 
   constructor(
     private readonly context: Context,
@@ -124,6 +125,11 @@ export class Ledger {
     this.show([]);
   }
 
+  setRevived(userIds: readonly string[]) {
+    if (!sameValue(userIds, this.revivedUserIds)) this.revivedUserIds = userIds;
+    this.show([]);
+  }
+
   private keep(delivery: Delivery): RowRef[] {
     const changed: RowRef[] = [];
     const lacked = this.copy.lacks(delivery);
@@ -166,6 +172,7 @@ export class Ledger {
   private currentStatus(): SyncStatus {
     return {
       connection: this.connection,
+      revivedUserIds: this.revivedUserIds,
       pending: this.queue.actions,
       setbacks: this.queue.setbacks,
       storageFailed: this.store.failing,

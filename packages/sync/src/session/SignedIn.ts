@@ -15,7 +15,8 @@ export interface Account extends Pick<ReplicaOptions, 'listen'> {
 /** A signed-in user on this device: in a family, or watching for one that they join on another device. */
 export class SignedIn {
   family: OpenReplica | null = null;
-  private leaving = false;
+  /** Whether the end of the membership would be the user's own doing, and so no news to them. */
+  private isOwnDeparture = () => false;
   private search: Scheduler | null = null;
   private foreground = true;
   private started = false;
@@ -61,13 +62,18 @@ export class SignedIn {
     return this.family?.replica.syncNow() ?? this.findFamily().catch(() => {});
   }
 
-  /** Makes a call that ends the membership, which is then no news to the user even if its answer is lost. */
+  /** Makes a call that ends the membership. */
   async depart(call: () => Promise<unknown>) {
-    this.leaving = true;
+    const { family } = this;
+    this.isOwnDeparture = () => true;
     try {
       await call();
     } catch (error) {
-      if (isRefusal(error)) this.leaving = false;
+      // With no answer it may have worked, until a sync shows otherwise or the user carries on.
+      const progress = () =>
+        [family?.loop.roundsInStep, family?.replica.status.getState().pending.length].join();
+      const progressThen = progress();
+      this.isOwnDeparture = () => !isRefusal(error) && progress() === progressThen;
       throw error;
     }
   }
@@ -81,7 +87,7 @@ export class SignedIn {
       await family.close();
       await erase(this.context.storage, scope).catch(() => this.context.notify({ kind: 'storageFailed' }));
       this.family = null;
-      this.leaving = false;
+      this.isOwnDeparture = () => false;
       this.resume();
       if (notice) this.context.notify(notice);
       if (tellTabs) this.context.tellTabs({ about: 'erased', scope, notice });
@@ -121,7 +127,7 @@ export class SignedIn {
       api,
       listen,
       firstPage,
-      onRemoved: () => this.dropFamily(family, this.leaving ? undefined : removalNotice(family)),
+      onRemoved: () => this.dropFamily(family, this.isOwnDeparture() ? undefined : removalNotice(family)),
     });
     this.moves++;
     this.family = family;

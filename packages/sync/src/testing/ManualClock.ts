@@ -2,7 +2,8 @@ import type { Clock } from '../types/platform';
 
 interface Timer {
   at: number;
-  run(): void;
+  /** If it returns a promise, time stands still until that settles. */
+  run(): unknown;
 }
 
 // Taken now, so that a test's fake timers do not hold it up.
@@ -16,7 +17,7 @@ export class ManualClock implements Clock {
 
   now = () => this.time;
 
-  after = (ms: number, run: () => void) => {
+  after = (ms: number, run: () => unknown) => {
     const timer = { at: this.time + ms, run };
     const later = this.timers.findIndex(({ at }) => at > timer.at);
     this.timers.splice(later < 0 ? this.timers.length : later, 0, timer);
@@ -34,7 +35,7 @@ export class ManualClock implements Clock {
       if (!timer || timer.at > end) break;
       this.timers.shift();
       this.time = timer.at;
-      timer.run();
+      await timer.run();
     }
     this.time = end;
   }

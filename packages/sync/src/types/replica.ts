@@ -42,6 +42,8 @@ export type Connection =
 /** It changes only when one of its fields does, so an idle poll renders nothing. */
 export interface SyncStatus {
   connection: Connection;
+  /** During `awaitingAdmin`: the people whom an admin has to remove again. */
+  revivedUserIds: readonly string[];
   pending: readonly PendingAction[];
   setbacks: readonly Setback[];
   /** The device's storage refused a write. The changes are held in memory and the write is retried. */

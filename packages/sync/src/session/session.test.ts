@@ -1,0 +1,139 @@
+import { describe, expect, it } from 'vitest';
+
+import { addItems, codeOf, editItem, holdAnswers, itemOn, loseNextAnswer, namesOn } from '../../test/support';
+import { phaseOf, startShopping, statusOf, storedText } from '../../test/support';
+import { PASSWORD, SERVER_URL, TestPhone } from '../testing';
+
+const signIn = (phone: TestPhone, name: string) =>
+  phone.client.account.signIn(SERVER_URL, { email: `${name}@example.com`, password: PASSWORD });
+
+describe('a session', () => {
+  it('outlives an expired token, two racing requests and a lost refresh answer', async () => {
+    const { ana, ben, milk, server, clock } = await startShopping();
+    server.accounts.expireAccessTokens();
+    loseNextAnswer(ben, '/auth/refresh');
+    editItem(ben, milk, { bought: true });
+    await expect(ben.client.account.load()).rejects.toMatchObject({ code: 'unreachable' });
+    expect(ben.network.requests.filter((request) => request.includes('refresh'))).toHaveLength(1);
+    expect(statusOf(ben).pending).toHaveLength(1);
+
+    await clock.advance(10_000);
+    expect([itemOn(ana, milk).bought, statusOf(ben).pending]).toEqual([true, []]);
+  });
+
+  it('that the server ended keeps its queue for the same user, and from any other', async () => {
+    const { ana, ben: phone, listId, server, clock } = await startShopping();
+    const { user } = phone;
+    server.accounts.endSessions(user.id);
+    addItems(phone, listId, ['Eggs']);
+    await clock.advance();
+    await phone.restart();
+    expect(phone.client.state.getState()).toEqual({
+      phase: 'signedOut',
+      serverUrl: SERVER_URL,
+      expired: user,
+    });
+
+    await signIn(phone, 'ana');
+    await phone.replica.syncNow();
+    expect([namesOn(phone, listId), namesOn(ana, listId)]).toEqual([['Milk'], ['Milk']]);
+    await phone.client.account.signOut();
+
+    await signIn(phone, 'ben');
+    await clock.advance();
+    expect(namesOn(ana, listId)).toEqual(['Milk', 'Eggs']);
+  });
+
+  it('ends with no connection too, and leaves only the address behind', async () => {
+    const { ben, milk } = await startShopping();
+    ben.network.offline = true;
+    editItem(ben, milk, { bought: true });
+    await ben.client.account.signOut();
+    await ben.restart();
+    expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', serverUrl: SERVER_URL, expired: null });
+    expect([...ben.storage.values.keys()]).toEqual(['sync/format', 'sync/session']);
+    expect(storedText(ben)).not.toMatch(/Ben|Token/);
+  });
+
+  it('never shows Family setup to someone who has a family', async () => {
+    const { server, clock } = await startShopping();
+    const tablet = new TestPhone(server, clock);
+    const phases: string[] = [];
+    tablet.client.state.subscribe(({ phase }) => phases.push(phase));
+    await tablet.client.start();
+    loseNextAnswer(tablet, '/sync/pull');
+    await expect(signIn(tablet, 'ben')).rejects.toMatchObject({ code: 'unreachable' });
+    await signIn(tablet, 'ben');
+    expect(phases).toEqual(['signedOut', 'inFamily']);
+  });
+});
+
+describe('a membership', () => {
+  it('that ends while answers are on their way leaves nothing on the device', async () => {
+    const { ana, ben, listId, clock } = await startShopping();
+    const release = holdAnswers(ben, '/sync/push');
+    const { replica } = ben;
+    await ana.client.family.removeMember(ben.user.id);
+    await clock.advance();
+    replica.commit([{ table: 'shoppingLists', rowId: listId, op: 'upsert', payload: { name: 'Late' } }]);
+    release();
+    await clock.advance(60_000);
+    expect(phaseOf(ben)).toBe('noFamily');
+    expect(storedText(ben)).not.toMatch(/Milk|Late|sync\/of/);
+    expect(ana.replica.rows.get('shoppingLists', listId)?.name).toBe('Market');
+  });
+
+  it('that was swapped for another on a second phone takes its queue with it', async () => {
+    const { ben, listId, server, clock } = await startShopping();
+    const tablet = new TestPhone(server, clock);
+    await tablet.client.start();
+    await signIn(tablet, 'ben');
+    tablet.network.offline = true;
+    addItems(tablet, listId, ['Eggs']);
+    await ben.client.family.leave();
+    await ben.client.family.create({ name: 'Flat', currency: 'GBP' });
+
+    tablet.network.offline = false;
+    await clock.advance();
+    expect(tablet.replica.rows.all('families')).toMatchObject([{ name: 'Flat' }]);
+    expect(tablet.notices).toEqual([{ kind: 'removed', familyName: 'Casa', unsentActions: 1 }]);
+    expect(storedText(tablet) + storedText(ben)).not.toMatch(/Milk|Eggs/);
+  });
+
+  it('is none the worse for a lost answer to leaving, creating or joining', async () => {
+    const { ana, ben, clock } = await startShopping();
+    const { family } = ben.client;
+    const flat = { name: 'Flat', currency: 'GBP' };
+    loseNextAnswer(ben, /members/);
+    await family.leave().catch(() => family.leave());
+    await clock.advance();
+    expect([phaseOf(ben), ben.notices]).toEqual(['noFamily', []]);
+
+    loseNextAnswer(ben, /families$/);
+    await expect(family.create(flat)).rejects.toMatchObject({ code: 'unreachable' });
+    await family.create(flat);
+    await expect(family.create(flat)).rejects.toMatchObject({ code: 'already_in_family' });
+    await family.leave();
+
+    await clock.advance();
+    loseNextAnswer(ben, /join/);
+    await expect(family.join(codeOf(ana))).rejects.toMatchObject({ code: 'unreachable' });
+    await clock.advance(5_000);
+    expect(ben.replica.familyId).toBe(ana.replica.familyId);
+  });
+
+  it('cannot be changed with no connection, and a refusal refreshes the screen', async () => {
+    const { ana, ben, clock } = await startShopping();
+    await ana.client.family.updateMember(ben.user.id, { role: 'admin' });
+    ben.network.offline = true;
+    await expect(ben.client.family.leave()).rejects.toMatchObject({ code: 'unreachable' });
+    await ana.client.family.updateMember(ben.user.id, { role: 'member' });
+
+    ben.network.offline = false;
+    await expect(ben.client.family.rename('Mine')).rejects.toMatchObject({ code: 'not_an_admin' });
+    expect(ben.replica.rows.get('memberships', ben.replica.membershipId)?.role).toBe('member');
+    await ana.client.family.removeMember(ben.user.id);
+    await clock.advance();
+    expect(ben.notices).toMatchObject([{ kind: 'removed' }]);
+  });
+});
