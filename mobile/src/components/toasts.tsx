@@ -4,6 +4,7 @@ import { AccessibilityInfo, Dimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
+import { AboveKeyboard } from '@/platform/AboveKeyboard';
 import { radius, size, space, themedStyles } from '@/theme';
 
 import { Text } from './Text';
@@ -11,6 +12,7 @@ import { Touchable } from './Touchable';
 
 /** Clear of the tab bar with its "+", and of the field for new items. */
 const BOTTOM_CLEARANCE = 140;
+const SLIDE_MS = 120;
 /** From the screen's bottom to the top of a toast of a few lines. */
 const BOTTOM_REACH = BOTTOM_CLEARANCE + 130;
 const TAP_MS = 1_000;
@@ -72,18 +74,30 @@ const config: ToastConfig = {
 /** The host that mounted last shows the toasts, which is how they appear over an open sheet. */
 export function ToastHost({ position = 'bottom' }: { position?: 'top' | 'bottom' }) {
   const { top, bottom } = useSafeAreaInsets();
+  const styles = useStyles();
+  const duration = useReducedMotion() ? 0 : SLIDE_MS;
+  const animation = useMemo(() => ({ type: 'timing', duration }) as const, [duration]);
+  // The library's own keyboard handling covers iOS alone.
   return (
-    <Toast
-      config={config}
-      position={position}
-      topOffset={top + space.lg}
-      bottomOffset={bottom + BOTTOM_CLEARANCE}
-      swipeable={false}
-    />
+    <AboveKeyboard bottomInset={bottom} style={styles.overlay}>
+      <View style={styles.stage}>
+        <Toast
+          config={config}
+          position={position}
+          topOffset={top + space.lg}
+          bottomOffset={bottom + BOTTOM_CLEARANCE}
+          animationConfig={animation}
+          avoidKeyboard={false}
+          swipeable={false}
+        />
+      </View>
+    </AboveKeyboard>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
+  overlay: { ...StyleSheet.absoluteFill, overflow: 'hidden', pointerEvents: 'box-none' },
+  stage: { flex: 1, pointerEvents: 'box-none' },
   bubble: {
     width: '92%',
     maxWidth: size.column - 2 * space.lg,

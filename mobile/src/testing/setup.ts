@@ -1,7 +1,9 @@
-import { NativeModules } from 'react-native';
+import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// Animations end at once, and not later on a timer outside any `act`.
+Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -42,6 +44,3 @@ for (const picker of ['DatePicker', 'TimePicker', 'MaterialDatePicker', 'Materia
     default: { open: jest.fn(), dismiss: jest.fn() },
   }));
 }
-
-// The preset ends each native animation on a timer of its own, outside any `act`.
-NativeModules.NativeAnimatedModule.startAnimatingNode.mockImplementation(() => {});
