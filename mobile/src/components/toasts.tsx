@@ -1,6 +1,8 @@
 import type { Committed } from '@family-organizer/sync';
 import { t } from 'i18next';
-import { AccessibilityInfo, Dimensions, View } from 'react-native';
+import { useMemo } from 'react';
+import { AccessibilityInfo, Dimensions, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
 
