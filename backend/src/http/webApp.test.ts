@@ -1,0 +1,63 @@
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { dirname, join } from 'node:path';
+import { brotliCompressSync, gzipSync } from 'node:zlib';
+
+import { afterAll, expect, test } from 'vitest';
+
+import { startTestApp } from '../testing';
+
+const BUNDLE = '/_expo/static/js/web/index-0123456789abcdef0123456789abcdef.js';
+const FONT = '/assets/__node_modules/Nunito.0123456789abcdef0123456789abcdef.ttf';
+const root = mkdtempSync(join(tmpdir(), 'family-organizer-'));
+writeFileSync(join(root, 'private.txt'), 'private');
+for (const path of ['/index.html', '/sw.js', BUNDLE, FONT]) {
+  const file = join(root, 'web', path);
+  mkdirSync(dirname(file), { recursive: true });
+  writeFileSync(file, path);
+  writeFileSync(`${file}.br`, brotliCompressSync(path));
+  writeFileSync(`${file}.gz`, gzipSync(path));
+}
+const server = await startTestApp({ env: { WEB_DIR: join(root, 'web') } });
+afterAll(() => server.close().then(() => rmSync(root, { recursive: true })));
+
+const get = (url, headers) => server.app.inject({ url, headers });
+
+test.each(['br', 'gzip'])('files are sent already compressed with %s, and hashed ones are cached for good', async (encoding) => {
+  for (const [path, caching] of [[BUNDLE, /immutable/], [FONT, /immutable/], ['/sw.js', /no-cache/], ['/', /no-cache/], ['/tasks', /no-cache/]]) {
+    expect((await get(path, { 'accept-encoding': encoding })).headers, path).toMatchObject({
+      'content-encoding': encoding,
+      'cache-control': expect.stringMatching(caching),
+      vary: expect.stringMatching(/accept-encoding/i),
+    });
+  }
+});
+
+test.each(['/', '/lists/1', '/family?x=1', '/join/ABCD2345', '/sign-in'])('%s opens the app', async (path) => {
+  expect((await get(path)).body).toBe('/index.html');
+});
+
+test('a browser gets the app at any other page, but not in place of the API or a file', async () => {
+  const browser = { accept: 'text/html' };
+  expect((await get('/somewhere', browser)).body).toBe('/index.html');
+  for (const response of [await get('/somewhere'), await get('/sync/nothing', browser), await get('/assets/gone.js', browser)]) {
+    expect([response.statusCode, response.json().error]).toEqual([404, 'not_found']);
+  }
+});
+
+test.each(['/../private.txt', '/%2e%2e/private.txt', '/..%2fprivate.txt', '/%00'])('%s reaches nothing', async (path) => {
+  expect([400, 404]).toContain((await get(path)).statusCode);
+});
+
+test('the page may not be framed or run inline scripts, and works on plain http', async () => {
+  const { headers } = await get('/join/ABCD2345');
+  expect(headers['content-security-policy']).toMatch(/default-src 'self';.*frame-ancestors 'none'/);
+  expect(headers['content-security-policy']).not.toContain('upgrade-insecure-requests');
+  expect(headers['referrer-policy']).toBe('no-referrer');
+});
+
+test('an app on another origin may use every method', async () => {
+  const headers = { origin: 'http://localhost:8081', 'access-control-request-method': 'DELETE' };
+  const response = await server.app.inject({ method: 'OPTIONS', url: '/families/1/members/2', headers });
+  expect(response.headers['access-control-allow-methods']).toMatch(/PATCH, DELETE/);
+});
