@@ -13,7 +13,11 @@ describe.each(DIALECTS)('on %s', (dialect) => {
     await world.listenAs(ana);
     await ana.signInAgain();
     await world.send('POST /auth/refresh', { refreshToken });
-    for (const url of [`/join/${family.inviteCode}`, `/%zz/${family.inviteCode}`, `/sync/pull?since=${accessToken}`]) {
+    for (const url of [
+      `/join/${family.inviteCode}`,
+      `/%zz/${family.inviteCode}`,
+      `/sync/pull?since=${accessToken}`,
+    ]) {
       await fetch(world.url + url);
     }
     await fetch(`${world.url}/auth/login`, { method: 'POST', body: `{"password":"${PASSWORD}" broken` });
@@ -22,11 +26,15 @@ describe.each(DIALECTS)('on %s', (dialect) => {
     const { db } = world.context;
     await sql`alter table families add column trap integer check (name <> 'Trap')`.execute(db);
     const failed = await ana.call(`PATCH /families/${family.id}`, { name: 'Trap' });
-    expect(failed).toEqual({ status: 500, body: { error: 'server_error', message: 'Something went wrong on the server.' } });
+    expect(failed).toEqual({
+      status: 500,
+      body: { error: 'server_error', message: 'Something went wrong on the server.' },
+    });
 
     const log = world.logs.join('');
     expect(log).toContain('"route":"/auth/login"');
     expect(log).toContain('Request failed');
-    for (const secret of [PASSWORD, accessToken, refreshToken, family.inviteCode]) expect(log).not.toContain(secret);
+    for (const secret of [PASSWORD, accessToken, refreshToken, family.inviteCode])
+      expect(log).not.toContain(secret);
   });
 });

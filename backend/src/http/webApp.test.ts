@@ -23,31 +23,50 @@ afterAll(() => server.close().then(() => rmSync(root, { recursive: true })));
 
 const get = (url, headers) => server.app.inject({ url, headers });
 
-test.each(['br', 'gzip'])('files are sent already compressed with %s, and hashed ones are cached for good', async (encoding) => {
-  for (const [path, caching] of [[BUNDLE, /immutable/], [FONT, /immutable/], ['/sw.js', /no-cache/], ['/', /no-cache/], ['/tasks', /no-cache/]]) {
-    expect((await get(path, { 'accept-encoding': encoding })).headers, path).toMatchObject({
-      'content-encoding': encoding,
-      'cache-control': expect.stringMatching(caching),
-      vary: expect.stringMatching(/accept-encoding/i),
-    });
-  }
-});
+test.each(['br', 'gzip'])(
+  'files are sent already compressed with %s, and hashed ones are cached for good',
+  async (encoding) => {
+    for (const [path, caching] of [
+      [BUNDLE, /immutable/],
+      [FONT, /immutable/],
+      ['/sw.js', /no-cache/],
+      ['/', /no-cache/],
+      ['/tasks', /no-cache/],
+    ]) {
+      expect((await get(path, { 'accept-encoding': encoding })).headers, path).toMatchObject({
+        'content-encoding': encoding,
+        'cache-control': expect.stringMatching(caching),
+        vary: expect.stringMatching(/accept-encoding/i),
+      });
+    }
+  },
+);
 
-test.each(['/', '/lists/1', '/family?x=1', '/join/ABCD2345', '/sign-in'])('%s opens the app', async (path) => {
-  expect((await get(path)).body).toBe('/index.html');
-});
+test.each(['/', '/lists/1', '/family?x=1', '/join/ABCD2345', '/sign-in'])(
+  '%s opens the app',
+  async (path) => {
+    expect((await get(path)).body).toBe('/index.html');
+  },
+);
 
 test('a browser gets the app at any other page, but not in place of the API or a file', async () => {
   const browser = { accept: 'text/html' };
   expect((await get('/somewhere', browser)).body).toBe('/index.html');
-  for (const response of [await get('/somewhere'), await get('/sync/nothing', browser), await get('/assets/gone.js', browser)]) {
+  for (const response of [
+    await get('/somewhere'),
+    await get('/sync/nothing', browser),
+    await get('/assets/gone.js', browser),
+  ]) {
     expect([response.statusCode, response.json().error]).toEqual([404, 'not_found']);
   }
 });
 
-test.each(['/../private.txt', '/%2e%2e/private.txt', '/..%2fprivate.txt', '/%00'])('%s reaches nothing', async (path) => {
-  expect([400, 404]).toContain((await get(path)).statusCode);
-});
+test.each(['/../private.txt', '/%2e%2e/private.txt', '/..%2fprivate.txt', '/%00'])(
+  '%s reaches nothing',
+  async (path) => {
+    expect([400, 404]).toContain((await get(path)).statusCode);
+  },
+);
 
 test('the page may not be framed or run inline scripts, and works on plain http', async () => {
   const { headers } = await get('/join/ABCD2345');

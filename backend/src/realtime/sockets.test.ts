@@ -23,7 +23,9 @@ onEachDatabase((world) => {
     const pushed = await ana.ok('POST /sync/push', [ana.upsert('tasks', randomUUID(), { title: 'Bins' })]);
 
     const { changes, cursor, epoch, familyId } = await ben.pull({ since: before.cursor });
-    await until(() => nudges).toEqual([{ epoch, familyId, since: before.cursor, cursor, changes: { tasks: changes.tasks } }]);
+    await until(() => nudges).toEqual([
+      { epoch, familyId, since: before.cursor, cursor, changes: { tasks: changes.tasks } },
+    ]);
     expect(pushed).toMatchObject({ since: before.cursor, cursor, complete: true });
   });
 
@@ -31,7 +33,8 @@ onEachDatabase((world) => {
     const { ana, ben, path } = await world.casa();
     const categoryId = await ana.add('budgetCategories', { name: 'Health', monthlyLimitMinor: 1 });
     const { nudges } = await world.listenAs(ben);
-    const expense = () => ana.upsert('expenses', randomUUID(), { categoryId, amountMinor: 1, date: '2030-03-01' });
+    const expense = () =>
+      ana.upsert('expenses', randomUUID(), { categoryId, amountMinor: 1, date: '2030-03-01' });
     await ana.push(ana.upsert('tasks', randomUUID(), { title: '' }));
     await ana.push(...Array.from({ length: 50 }, expense));
     await ana.push(ana.delete('budgetCategories', categoryId));
@@ -65,7 +68,9 @@ onEachDatabase((world) => {
     const second = await world.listenAs(ben);
     await ana.add('tasks', { title: 'Secret' });
     const { family } = await ben.createFamily();
-    await until(() => [...first.nudges, ...second.nudges].map(({ familyId }) => familyId)).toEqual([family.id]);
+    await until(() => [...first.nudges, ...second.nudges].map(({ familyId }) => familyId)).toEqual([
+      family.id,
+    ]);
   });
 
   test('nobody hears of a family whose last member has left', async () => {

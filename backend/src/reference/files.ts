@@ -10,7 +10,9 @@ function shapeOf(body: Operation['requestBody']): string {
   const schema = body?.content?.['application/json'].schema;
   const object = schema?.items ?? schema;
   if (!object?.properties) return '';
-  const fields = Object.keys(object.properties).map((name) => (object.required?.includes(name) ? name : `${name}?`));
+  const fields = Object.keys(object.properties).map((name) =>
+    object.required?.includes(name) ? name : `${name}?`,
+  );
   return schema?.items ? `\`[{${fields.join(', ')}}]\`` : `\`{${fields.join(', ')}}\``;
 }
 

@@ -58,7 +58,9 @@ export async function describeApi(): Promise<ApiDocument> {
       components: { securitySchemes: { accessToken: { type: 'http', scheme: 'bearer' } } },
     },
     transform: (route) =>
-      jsonSchemaTransform(route.url === '/sync/push' ? { ...route, schema: { ...route.schema, body: pushBody } } : route),
+      jsonSchemaTransform(
+        route.url === '/sync/push' ? { ...route, schema: { ...route.schema, body: pushBody } } : route,
+      ),
     transformObject: jsonSchemaTransformObject,
   });
   await app.register(apiRoutes, { context: server.context });

@@ -39,7 +39,9 @@ onEachDatabase((world) => {
     }
     await cleo.ok('POST /account/password', { currentPassword: PASSWORD, newPassword });
     await expect(cleo.signInAgain()).rejects.toThrow('401');
-    expect((await world.send('POST /auth/login', { email: cleo.email, password: newPassword })).status).toBe(200);
+    expect((await world.send('POST /auth/login', { email: cleo.email, password: newPassword })).status).toBe(
+      200,
+    );
   });
 
   test('a deleted account leaves its name on what it bought, and frees its email', async () => {
@@ -47,14 +49,18 @@ onEachDatabase((world) => {
     const listId = await ben.add('shoppingLists', { name: 'Market' });
     const milk = await ben.add('listItems', { listId, name: 'Milk', bought: true });
     const task = await ana.add('tasks', { title: 'Bins', assigneeId: ben.id });
-    expect((await ben.call('POST /account/delete', { password: 'a guess' })).body.error).toBe('wrong_password');
+    expect((await ben.call('POST /account/delete', { password: 'a guess' })).body.error).toBe(
+      'wrong_password',
+    );
     await ben.ok('POST /account/delete', { password: PASSWORD });
 
     expect((await ben.call('GET /account')).status).toBe(401);
     expect(await ana.row('listItems', milk)).toMatchObject({ boughtBy: ben.id });
     expect(await ana.row('users', ben.id)).toMatchObject({ displayName: 'Ben', email: null });
     expect(await ana.row('tasks', task)).toMatchObject({ assigneeId: null });
-    expect((await world.send('POST /auth/signup', { email: ben.email, password: PASSWORD })).status).toBe(200);
+    expect((await world.send('POST /auth/signup', { email: ben.email, password: PASSWORD })).status).toBe(
+      200,
+    );
   });
 
   test('the last admin cannot delete their account while others remain', async () => {

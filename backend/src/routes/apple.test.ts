@@ -37,7 +37,10 @@ onEachDatabase(
 
     test('the name that Apple sends once, and a private relay address, stay with the account', async () => {
       const email = 'x7k2@privaterelay.appleid.com';
-      const first = await signIn({ ...(await proof({ sub: 'eva', email, is_private_email: 'true' })), displayName: 'Eva' });
+      const first = await signIn({
+        ...(await proof({ sub: 'eva', email, is_private_email: 'true' })),
+        displayName: 'Eva',
+      });
       expect(first.body.user).toMatchObject({ displayName: 'Eva', email });
       expect((await signIn(await proof({ sub: 'eva' }))).body.user).toEqual(first.body.user);
       expect((await world.send('GET /server')).body.appleSignIn).toBe(true);
@@ -70,7 +73,10 @@ onEachDatabase(
       const hers = await proof({ email: cleo.email });
       expect(await signIn(hers)).toMatchObject({ status: 409, body: { error: 'email_taken' } });
 
-      expect(await cleo.ok('POST /account/apple', hers)).toMatchObject({ appleLinked: true, hasPassword: true });
+      expect(await cleo.ok('POST /account/apple', hers)).toMatchObject({
+        appleLinked: true,
+        hasPassword: true,
+      });
       expect((await signIn(hers)).body.user.id).toBe(cleo.id);
       const other = await world.signUp();
       expect((await other.call('POST /account/apple', hers)).body.error).toBe('apple_already_linked');
@@ -97,7 +103,11 @@ onEachDatabase(
       const plain = await ownWorld('sqlite');
       expect((await plain.send('GET /server')).body.appleSignIn).toBe(false);
       expect((await plain.send('POST /auth/apple', await proof())).body.error).toBe('apple_not_configured');
-      const cutOff = await ownWorld('sqlite', { ...settings, APPLE_KEYS_URL: `${keyServerUrl}/gone`, LOG_LEVEL: 'silent' });
+      const cutOff = await ownWorld('sqlite', {
+        ...settings,
+        APPLE_KEYS_URL: `${keyServerUrl}/gone`,
+        LOG_LEVEL: 'silent',
+      });
       expect((await cutOff.send('POST /auth/apple', await proof())).status).toBe(503);
     });
   },

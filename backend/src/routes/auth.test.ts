@@ -8,8 +8,15 @@ onEachDatabase((world, dialect) => {
   const refresh = (refreshToken) => world.send('POST /auth/refresh', { refreshToken });
 
   test('an email is the same whatever its case and outer spaces', async () => {
-    const created = await world.send('POST /auth/signup', { email: ' Dana@Example.com ', password: PASSWORD });
-    expect(created.body.user).toMatchObject({ email: 'dana@example.com', displayName: 'dana', hasAccount: true });
+    const created = await world.send('POST /auth/signup', {
+      email: ' Dana@Example.com ',
+      password: PASSWORD,
+    });
+    expect(created.body.user).toMatchObject({
+      email: 'dana@example.com',
+      displayName: 'dana',
+      hasAccount: true,
+    });
 
     const again = await world.send('POST /auth/signup', { email: 'DANA@example.com', password: PASSWORD });
     expect(again).toMatchObject({ status: 409, body: { error: 'email_taken' } });
@@ -41,7 +48,9 @@ onEachDatabase((world, dialect) => {
     const { email } = await world.signUp();
     const wrongPassword = await world.send('POST /auth/login', { email, password: 'something else' });
     expect(wrongPassword).toMatchObject({ status: 401, body: { error: 'wrong_credentials' } });
-    expect(await world.send('POST /auth/login', { email: 'nobody@example.com', password: PASSWORD })).toEqual(wrongPassword);
+    expect(await world.send('POST /auth/login', { email: 'nobody@example.com', password: PASSWORD })).toEqual(
+      wrongPassword,
+    );
   });
 
   test('a password with accents works however the keyboard composes them, and is stored as Argon2id', async () => {
@@ -49,7 +58,11 @@ onEachDatabase((world, dialect) => {
     await world.send('POST /auth/signup', { email, password: 'contraseña'.normalize('NFC') });
     const login = await world.send('POST /auth/login', { email, password: 'contraseña'.normalize('NFD') });
     expect(login.status).toBe(200);
-    const stored = await world.context.db.selectFrom('accounts').selectAll().where('email', '=', email).execute();
+    const stored = await world.context.db
+      .selectFrom('accounts')
+      .selectAll()
+      .where('email', '=', email)
+      .execute();
     expect(stored[0].passwordHash).toMatch(/^\$argon2id\$/);
   });
 
@@ -72,7 +85,9 @@ onEachDatabase((world, dialect) => {
     expect(await cleo.call('GET /account')).toMatchObject({ status: 401, body: { error: 'invalid_token' } });
     world.clock.now += 60 * DAY_MS;
     const { accessToken } = (await refresh(cleo.session.refreshToken)).body;
-    expect((await cleo.call('GET /account', undefined, { authorization: `Bearer ${accessToken}` })).status).toBe(200);
+    expect(
+      (await cleo.call('GET /account', undefined, { authorization: `Bearer ${accessToken}` })).status,
+    ).toBe(200);
   });
 
   test("an altered token, the other kind of token and another server's token are refused", async () => {
@@ -82,7 +97,9 @@ onEachDatabase((world, dialect) => {
       expect((await refresh(token)).status).toBe(401);
     }
     for (const token of [accessToken.slice(0, -5), refreshToken, foreign.accessToken, '']) {
-      expect((await world.send('GET /account', undefined, { authorization: `Bearer ${token}` })).status).toBe(401);
+      expect((await world.send('GET /account', undefined, { authorization: `Bearer ${token}` })).status).toBe(
+        401,
+      );
     }
   });
 
@@ -99,7 +116,8 @@ onEachDatabase((world, dialect) => {
 
   test('a server closed to sign-ups needs a valid code once the first family exists', async () => {
     const closed = await ownWorld(dialect, { SIGNUP: 'invite' });
-    const signUp = (code) => closed.send('POST /auth/signup', { email: 'ben@example.com', password: PASSWORD, code });
+    const signUp = (code) =>
+      closed.send('POST /auth/signup', { email: 'ben@example.com', password: PASSWORD, code });
     expect((await closed.send('GET /server')).body.invitationRequired).toBe(false);
     const ana = await closed.signUp();
     const { family } = await ana.createFamily();

@@ -24,10 +24,13 @@ onEachDatabase((world) => {
     expect((await ana.call('POST /families', { name: 'Second', currency: 'EUR' })).status).toBe(409);
   });
 
-  test.each([{ name: '' }, { name: 'x'.repeat(41) }, { currency: 'EURO' }])('a family with %j is refused', async (bad) => {
-    const ana = await world.signUp();
-    expect((await ana.call('POST /families', { name: 'Casa', currency: 'EUR', ...bad })).status).toBe(400);
-  });
+  test.each([{ name: '' }, { name: 'x'.repeat(41) }, { currency: 'EURO' }])(
+    'a family with %j is refused',
+    async (bad) => {
+      const ana = await world.signUp();
+      expect((await ana.call('POST /families', { name: 'Casa', currency: 'EUR', ...bad })).status).toBe(400);
+    },
+  );
 
   test('a code works as people type it, and joining twice answers as before', async () => {
     const { ana, family } = await world.casa();
@@ -43,7 +46,9 @@ onEachDatabase((world) => {
   test('a replaced or expired code opens nothing', async () => {
     const { ana, family, path } = await world.casa();
     const renewed = (await ana.ok(`POST ${path}/invite/regenerate`)).family;
-    expect(await (await world.signUp()).call('POST /families/join', { code: family.inviteCode })).toEqual(INVALID_CODE);
+    expect(await (await world.signUp()).call('POST /families/join', { code: family.inviteCode })).toEqual(
+      INVALID_CODE,
+    );
 
     world.clock.now += 7 * DAY_MS;
     const late = await world.signUp();
@@ -91,8 +96,12 @@ onEachDatabase((world) => {
     const cleo = await world.signUp();
     await cleo.join(family.inviteCode);
     await ana.ok(`PATCH ${path}/members/${ben.id}`, { role: 'admin' });
-    expect(await statusesOf(ana.call(...request(path, ana, ben)), ben.call(...request(path, ben, ana)))).toEqual(statuses);
-    const admins = (await cleo.rows('memberships')).filter(({ role, removedAt }) => role === 'admin' && !removedAt);
+    expect(
+      await statusesOf(ana.call(...request(path, ana, ben)), ben.call(...request(path, ben, ana))),
+    ).toEqual(statuses);
+    const admins = (await cleo.rows('memberships')).filter(
+      ({ role, removedAt }) => role === 'admin' && !removedAt,
+    );
     expect(admins).toHaveLength(1);
   });
 
@@ -100,11 +109,16 @@ onEachDatabase((world) => {
     const { ana, ben, path } = await world.casa();
     const body = { id: randomUUID(), displayName: 'Mia' };
     const added = await ana.ok(`POST ${path}/members`, body);
-    expect(added).toMatchObject({ user: { ...body, email: null, hasAccount: false }, membership: { role: 'member' } });
+    expect(added).toMatchObject({
+      user: { ...body, email: null, hasAccount: false },
+      membership: { role: 'member' },
+    });
     expect(await ana.ok(`POST ${path}/members`, body)).toEqual(added);
 
     await ana.ok(`PATCH ${path}/members/${body.id}`, { displayName: 'Mía' });
-    expect((await ana.call(`PATCH ${path}/members/${body.id}`, { role: 'admin', displayName: 'Boss' })).status).toBe(400);
+    expect(
+      (await ana.call(`PATCH ${path}/members/${body.id}`, { role: 'admin', displayName: 'Boss' })).status,
+    ).toBe(400);
     expect(await ben.row('users', body.id)).toMatchObject({ displayName: 'Mía' });
     const task = await ben.add('tasks', { title: 'Tidy up', assigneeId: body.id });
     expect(await ben.row('tasks', task)).toMatchObject({ assigneeId: body.id });
@@ -129,7 +143,9 @@ onEachDatabase((world) => {
     for (let count = 2; count < LIMITS.membersPerFamily; count++) {
       await ana.ok(`POST ${path}/members`, { displayName: `Child ${count}` });
     }
-    expect((await ana.call(`POST ${path}/members`, { displayName: 'One more' })).body.error).toBe('family_full');
+    expect((await ana.call(`POST ${path}/members`, { displayName: 'One more' })).body.error).toBe(
+      'family_full',
+    );
     await expect((await world.signUp()).join(family.inviteCode)).rejects.toThrow('family_full');
   });
 
@@ -140,7 +156,11 @@ onEachDatabase((world) => {
     await ana.ok(`DELETE ${path}/members/${ana.id}`);
 
     for (const table of [...PUSHED_TABLES, 'profiles', 'appliedChanges']) {
-      const left = await world.context.db.selectFrom(table).selectAll().where('familyId', '=', family.id).execute();
+      const left = await world.context.db
+        .selectFrom(table)
+        .selectAll()
+        .where('familyId', '=', family.id)
+        .execute();
       expect(left, table).toEqual([]);
     }
     expect(await ben.call('POST /families/join', { code: family.inviteCode })).toEqual(INVALID_CODE);

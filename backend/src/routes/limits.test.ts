@@ -58,7 +58,13 @@ onEachDatabase((world, dialect) => {
   test('one IPv6 network is one address', async () => {
     const strict = await ownWorld(dialect, { AUTH_RATE_LIMIT: '1' });
     const statuses = [];
-    for (const address of ['2001:db8:0:1::1', '2001:db8:0:1:ffff::2', '2001:db8:0:2::1', '::ffff:192.0.2.1', '::ffff:192.0.2.2']) {
+    for (const address of [
+      '2001:db8:0:1::1',
+      '2001:db8:0:1:ffff::2',
+      '2001:db8:0:2::1',
+      '::ffff:192.0.2.1',
+      '::ffff:192.0.2.2',
+    ]) {
       statuses.push((await tryPassword(strict, address)).statusCode);
     }
     expect(statuses).toEqual([401, 429, 401, 401, 401]);
@@ -72,13 +78,17 @@ onEachDatabase((world, dialect) => {
     expect([await status(), await status()]).toEqual([401, 429]);
   });
 
-  test.each(['true', '192.0.2.0/24'])('TRUST_PROXY=%s counts the address that the proxy saw', async (TRUST_PROXY) => {
-    const proxied = await ownWorld('sqlite', { AUTH_RATE_LIMIT: '1', TRUST_PROXY });
-    const status = async (forwardedFor) => (await tryPassword(proxied, '192.0.2.1', forwardedFor)).statusCode;
-    expect(await status('203.0.113.1')).toBe(401);
-    expect(await status('203.0.113.2')).toBe(401);
-    expect(await status('198.51.100.99, 203.0.113.2')).toBe(429);
-  });
+  test.each(['true', '192.0.2.0/24'])(
+    'TRUST_PROXY=%s counts the address that the proxy saw',
+    async (TRUST_PROXY) => {
+      const proxied = await ownWorld('sqlite', { AUTH_RATE_LIMIT: '1', TRUST_PROXY });
+      const status = async (forwardedFor) =>
+        (await tryPassword(proxied, '192.0.2.1', forwardedFor)).statusCode;
+      expect(await status('203.0.113.1')).toBe(401);
+      expect(await status('203.0.113.2')).toBe(401);
+      expect(await status('198.51.100.99, 203.0.113.2')).toBe(429);
+    },
+  );
 
   test('other calls are limited for each user', async () => {
     const strict = await ownWorld(dialect, { API_RATE_LIMIT: '2' });
@@ -93,10 +103,15 @@ onEachDatabase((world, dialect) => {
     const { ana } = await world.casa();
     const queue = [ana.upsert('tasks', randomUUID(), { title: 'Bins' })];
     const outdated = { [PROTOCOL_HEADER]: '0' };
-    expect(await ana.call('POST /sync/push', queue, outdated)).toMatchObject({ status: 426, body: { error: 'app_outdated' } });
+    expect(await ana.call('POST /sync/push', queue, outdated)).toMatchObject({
+      status: 426,
+      body: { error: 'app_outdated' },
+    });
     expect(await ana.rows('tasks')).toEqual([]);
     expect((await world.send('GET /server', undefined, outdated)).body.protocol).toBe(PROTOCOL_VERSION);
-    expect((await ana.call('POST /sync/push', queue, { [PROTOCOL_HEADER]: `${PROTOCOL_VERSION}` })).status).toBe(200);
+    expect(
+      (await ana.call('POST /sync/push', queue, { [PROTOCOL_HEADER]: `${PROTOCOL_VERSION}` })).status,
+    ).toBe(200);
   });
 
   test('change ids are forgotten after 90 days, and sessions after a year unused', async () => {

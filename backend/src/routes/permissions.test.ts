@@ -55,7 +55,10 @@ onEachDatabase((world) => {
     const callers = [{ id: ben.id, call: world.send }, outsider, removed, ben, ana];
     for (const [index, caller] of callers.entries()) {
       const { cursor } = await target.pull();
-      const call = route.replace('{id}', family.id).replace('{userId}', target.id).replace('{self}', caller.id);
+      const call = route
+        .replace('{id}', family.id)
+        .replace('{userId}', target.id)
+        .replace('{self}', caller.id);
       const reply = await caller.call(call, typeof body === 'function' ? body(inviteCode) : body);
       expect(reply.status, CALLERS[index]).toBe(statuses[index]);
 

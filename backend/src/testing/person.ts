@@ -77,15 +77,21 @@ export class Person {
 
   /** A change stamped `offsetMs` from now. */
   upsert(table: PushedTable, rowId: string, payload: Change['payload'], offsetMs = 0): Change {
-    return { id: randomUUID(), table, rowId, op: 'upsert', payload, updatedAt: toInstant(this.now() + offsetMs) };
+    return {
+      id: randomUUID(),
+      table,
+      rowId,
+      op: 'upsert',
+      payload,
+      updatedAt: toInstant(this.now() + offsetMs),
+    };
   }
 
   delete(table: PushedTable, rowId: string, offsetMs = 0): Change {
     return { ...this.upsert(table, rowId, undefined, offsetMs), op: 'delete' };
   }
 
-  push = async (...changes: unknown[]) =>
-    ((await this.ok('POST /sync/push', changes)) as PushAnswer).results;
+  push = async (...changes: unknown[]) => ((await this.ok('POST /sync/push', changes)) as PushAnswer).results;
 
   /** Creates a row a minute ago, and gives its id. */
   async add(table: PushedTable, payload: Change['payload']): Promise<string> {

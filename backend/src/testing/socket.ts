@@ -4,7 +4,12 @@ import { onTestFinished } from 'vitest';
 
 /** A connected socket that collects its nudges, and is closed when the test ends. */
 export async function listenForNudges(url: string, token: unknown) {
-  const socket = io(url, { transports: ['websocket'], auth: { token }, forceNew: true, reconnectionDelay: 50 });
+  const socket = io(url, {
+    transports: ['websocket'],
+    auth: { token },
+    forceNew: true,
+    reconnectionDelay: 50,
+  });
   onTestFinished(() => void socket.close());
   const nudges: FamilyNudge[] = [];
   socket.on(FAMILY_CHANGED, (nudge) => nudges.push(nudge));

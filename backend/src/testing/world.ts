@@ -77,7 +77,10 @@ export async function ownWorld(dialect: DialectName, env?: Environment): Promise
 }
 
 /** Declares the tests once for each database. They share a server, and each makes its own people. */
-export function onEachDatabase(declare: (world: World, dialect: DialectName) => void, env?: () => Environment) {
+export function onEachDatabase(
+  declare: (world: World, dialect: DialectName) => void,
+  env?: () => Environment,
+) {
   describe.each(DIALECTS)('on %s', (dialect) => {
     const world = {} as World;
     beforeAll(async () => void Object.assign(world, await createWorld(dialect, env?.())));
