@@ -50,7 +50,8 @@ export const test = base.extend<Fixtures, { server: Server }>({
       pages.push(page);
       page.context().on('weberror', (thrown) => errors.push(String(thrown.error().stack ?? thrown.error())));
       page.context().on('console', (message) => {
-        if (message.text().includes('Content Security Policy')) errors.push(message.text());
+        // React logs what an error boundary catches.
+        if (/^\w*Error\b|Content Security Policy/.test(message.text())) errors.push(message.text());
       });
       await page.goto('/');
       if (member) await signIn(page, member);
