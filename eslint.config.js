@@ -49,6 +49,18 @@ export default defineConfig(
     'The app reaches the server through the engine.',
   ),
   {
+    files: ['mobile/src/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        ...[
+          'ImportSpecifier[imported.name=/^((Flat|Section|Virtualized)List|Trans|SvgXml|Swipeable)$/]',
+          'JSXAttribute[name.name=/^(entering|exiting|layout)$/]',
+        ].map((selector) => ({ selector, message: 'The web build lacks it: see mobile/leftOutOnWeb.js.' })),
+      ],
+    },
+  },
+  {
     files: ['mobile/src/**', 'packages/*/src/**'],
     ignores: ['**/*.test.*', '**/*.web.*'],
     rules: {

@@ -18,9 +18,7 @@ const FEATURES = {
     'components/(DrawerLayout|Swipeable|Pressable/|touchables/|GestureButtons|GestureComponents|Text)',
   ],
   // Long lists are FlashLists.
-  'react-native-web/dist': [
-    'vendor/react-native/Virtualized(Section)?List/index',
-  ],
+  'react-native-web/dist': ['vendor/react-native/Virtualized(Section)?List/index'],
   'react-native-svg/lib/module': ['xml'],
   'react-i18next/dist/es': ['Trans', 'IcuTrans'],
   'expo-crypto/build': ['aes/'],
