@@ -1,6 +1,6 @@
 import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type AccessibilityActionEvent } from 'react-native';
+import { StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 
@@ -45,6 +45,8 @@ export function SwipeRow({ onPress, onEdit, onDelete, trailing, style, ...toucha
     onEdit();
   });
   const remove = useLatestCallback(onDelete);
+  // After a long press that tap would land on the backdrop of the sheet that has just opened.
+  const dropEcho = (event: GestureResponderEvent) => gestured.current && event.preventDefault();
 
   const gesture = useMemo(() => {
     const swipe = Gesture.Pan()
@@ -69,7 +71,7 @@ export function SwipeRow({ onPress, onEdit, onDelete, trailing, style, ...toucha
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View collapsable={false}>
+      <View collapsable={false} onTouchEnd={dropEcho}>
         {swiping && (
           <View style={styles.behind}>
             <Icon name="trash-2" size={22} color="bad" />

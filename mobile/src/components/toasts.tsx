@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { AccessibilityInfo, Dimensions, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfig } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastShowParams } from 'react-native-toast-message';
 
 import { AboveKeyboard } from '@/platform/AboveKeyboard';
 import { radius, size, space, themedStyles } from '@/theme';
@@ -20,6 +20,7 @@ const BOTTOM_REACH = BOTTOM_CLEARANCE + 130;
 const TAP_MS = 1_000;
 
 let fingerLowUntil = 0;
+let showing: ToastShowParams | undefined;
 
 /** A toast that this touch causes will not open under it, where a second tap would land on Undo. */
 export function keepToastsClearOf(pageY: number) {
@@ -34,7 +35,19 @@ interface Message {
 export function showToast(text: string, action?: Message['action'], visibilityTime = action ? 6_000 : 4_000) {
   AccessibilityInfo.announceForAccessibility(text);
   const position = Date.now() < fingerLowUntil ? 'top' : undefined;
-  Toast.show({ type: 'message', props: { text, action }, visibilityTime, position });
+  const toast: ToastShowParams = {
+    type: 'message',
+    props: { text, action },
+    visibilityTime,
+    onHide: () => void (showing === toast && (showing = undefined)),
+  };
+  showing = toast;
+  Toast.show({ ...toast, position });
+}
+
+/** A toast over a sheet would go with it, and take its Undo along. */
+export function carryToastOver() {
+  if (showing) Toast.show(showing);
 }
 
 export function showUndo(text: string, committed: Pick<Committed, 'undo'>) {
@@ -45,7 +58,10 @@ export function showUndo(text: string, committed: Pick<Committed, 'undo'>) {
 export const showNotice = (text: string) =>
   showToast(text, { label: t('common.ok'), onPress: hideToast }, 20_000);
 
-export const hideToast = () => Toast.hide();
+export function hideToast() {
+  showing = undefined;
+  Toast.hide();
+}
 
 function Bubble({ text, action }: Message) {
   const styles = useStyles();

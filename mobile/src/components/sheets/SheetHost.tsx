@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { AboveKeyboard } from '@/platform/AboveKeyboard';
 import { size, space, themedStyles } from '@/theme';
 
-import { ToastHost } from '../toasts';
+import { carryToastOver, ToastHost } from '../toasts';
 import { SheetContext, useSheetStack } from './stack';
 
 /** All sheets share one modal, because iOS cannot present a second while the first is leaving. */
@@ -15,6 +16,8 @@ export function SheetHost() {
   const insets = useSafeAreaInsets();
   const stack = useSheetStack();
   const top = stack.at(-1);
+  const open = top !== undefined;
+  useEffect(() => (open ? carryToastOver : undefined), [open]);
   if (!top) return null;
   const dismiss = () => top.dismiss.current();
   return (
