@@ -46,9 +46,13 @@ test('two members share a list as it changes, and never add a thing twice', asyn
 
 test('a finger ticks only the row that it meant to', async ({ family, openPhone }) => {
   const names = Array.from({ length: 1_000 }, (_, index) => `Thing ${index}`);
-  const listId = await createMarket(family.ana, [{ name: 'Rice', quantity: 2, unit: 'kg', note: 'Basmati' }, ...names]);
+  const listId = await createMarket(family.ana, [
+    { name: 'Rice', quantity: 2, unit: 'kg', note: 'Basmati' },
+    ...names,
+  ]);
   const page = await openMarket(await openPhone(family.ben));
-  const bought = async () => (await family.ana.rows('listItems')).filter((row) => row.bought).map((row) => row.name);
+  const bought = async () =>
+    (await family.ana.rows('listItems')).filter((row) => row.bought).map((row) => row.name);
 
   await test.step('a double tap is one tick, and un-ticking keeps the note and quantity', async () => {
     await item(page, 'Rice').dblclick();
@@ -76,7 +80,10 @@ test('a finger ticks only the row that it meant to', async ({ family, openPhone 
     await anchor.tap({ trial: true });
     const { y } = (await anchor.boundingBox())!;
     await item(page, 'Thing 602').tap();
-    await family.ana.addAll('listItems', ['Apples', 'Bread', 'Thing 600'].map((name) => ({ listId, name, quantity: 5 })));
+    await family.ana.addAll(
+      'listItems',
+      ['Apples', 'Bread', 'Thing 600'].map((name) => ({ listId, name, quantity: 5 })),
+    );
     await expect(anchor).toContainText('× 5');
     await expect(item(page, 'Thing 602')).toBeHidden();
     await expect.poll(async () => Math.abs((await anchor.boundingBox())!.y - y)).toBeLessThan(2);
@@ -84,7 +91,9 @@ test('a finger ticks only the row that it meant to', async ({ family, openPhone 
   });
 
   await test.step('the keyboard meets recycled rows in the order that they are shown', async () => {
-    const tops = await page.getByRole('checkbox').evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().y));
+    const tops = await page
+      .getByRole('checkbox')
+      .evaluateAll((rows) => rows.map((row) => row.getBoundingClientRect().y));
     expect(tops).toEqual(tops.toSorted((a, b) => a - b));
     await item(page, 'Thing 601').press('Space');
     await expect.poll(bought).toContain('Thing 601');

@@ -18,7 +18,11 @@ test('items are typed one after another, in any script, on a small phone', async
   await test.step('the Enter that confirms Japanese characters adds nothing', async () => {
     const input = await page.context().newCDPSession(page);
     await input.send('Input.imeSetComposition', { text: 'ぎゅう', selectionStart: 3, selectionEnd: 3 });
-    await input.send('Input.dispatchKeyEvent', { type: 'rawKeyDown', key: 'Enter', windowsVirtualKeyCode: 13 });
+    await input.send('Input.dispatchKeyEvent', {
+      type: 'rawKeyDown',
+      key: 'Enter',
+      windowsVirtualKeyCode: 13,
+    });
     await input.send('Input.insertText', { text: '牛乳' });
     await expect(addField(page)).toHaveValue('牛乳');
     await page.keyboard.press('Enter');
@@ -42,7 +46,9 @@ test('items are typed one after another, in any script, on a small phone', async
 
 test('a pasted list is previewed, added in one step and copied back', async ({ family, openPhone }) => {
   await createMarket(family.ana, ['Milk']);
-  const page = await openMarket(await openPhone(family.ana, { permissions: ['clipboard-read', 'clipboard-write'] }));
+  const page = await openMarket(
+    await openPhone(family.ana, { permissions: ['clipboard-read', 'clipboard-write'] }),
+  );
   await expect(item(page, 'Milk')).toBeVisible();
   await goOffline(page);
   async function paste(text: string) {

@@ -7,7 +7,8 @@ import { addItem, button, createMarket, item, openMarket } from './support/lists
 async function watchFor(page: Page, selector: string) {
   const seen = await page.evaluateHandle((unwanted) => {
     const found: string[] = [];
-    const look = () => document.querySelectorAll(unwanted).forEach(({ textContent }) => found.push(textContent));
+    const look = () =>
+      document.querySelectorAll(unwanted).forEach(({ textContent }) => found.push(textContent));
     new MutationObserver(look).observe(document, { subtree: true, childList: true, attributes: true });
     return found;
   }, selector);
@@ -16,7 +17,9 @@ async function watchFor(page: Page, selector: string) {
 
 test('a purchase made offline outlives a reload and reaches the family', async ({ family, openPhone }) => {
   await createMarket(family.ana, ['Milk', 'Eggs', 'Bread']);
-  const [ana, ben] = await Promise.all([family.ana, family.ben].map((who) => openPhone(who).then(openMarket)));
+  const [ana, ben] = await Promise.all(
+    [family.ana, family.ben].map((who) => openPhone(who).then(openMarket)),
+  );
   await expect(item(ben, 'Milk')).toBeVisible();
 
   await goOffline(ben);
@@ -49,7 +52,9 @@ test('a purchase made offline outlives a reload and reaches the family', async (
 
 test('a trip to a shop where the signal comes and goes', async ({ family, openPhone }) => {
   await createMarket(family.ana, ['Bananas', 'Coffee', 'Rice']);
-  const [home, shop] = await Promise.all([family.ana, family.ben].map((who) => openPhone(who).then(openMarket)));
+  const [home, shop] = await Promise.all(
+    [family.ana, family.ben].map((who) => openPhone(who).then(openMarket)),
+  );
   await expect(item(shop, 'Rice')).toBeVisible();
 
   await test.step('both add milk without seeing the other, and get one line', async () => {
@@ -127,5 +132,7 @@ test('the list stays usable while the server accepts connections and never answe
   }
   await badge(page).click();
   await button(page, 'Try now').click();
-  await expect.poll(async () => (await ana.rows('listItems')).map(({ bought }) => bought)).toEqual([true, false]);
+  await expect
+    .poll(async () => (await ana.rows('listItems')).map(({ bought }) => bought))
+    .toEqual([true, false]);
 });

@@ -12,7 +12,8 @@ export async function createMarket(member: Member, items: (string | { name: stri
 
 export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
 
-export const item = (page: Page, name: string) => page.getByRole('checkbox', { name: new RegExp(`^${name}(,|$)`) });
+export const item = (page: Page, name: string) =>
+  page.getByRole('checkbox', { name: new RegExp(`^${name}(,|$)`) });
 
 export const addField = (page: Page) => page.getByLabel('Add an item');
 

@@ -28,6 +28,7 @@ export function Pill({ label, tone = 'neutral', icon, testID }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   pill: {
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,

@@ -20,7 +20,8 @@ jest.mock('@/components/SwipeRow', () => {
 });
 
 const item = (name) => screen.getByRole('checkbox', { name });
-const names = () => screen.queryAllByRole('checkbox').map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
+const names = () =>
+  screen.queryAllByRole('checkbox').map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 const field = () => screen.getByLabelText('Add an item');
 const gesture = (element, actionName) =>
   act(async () => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
@@ -94,7 +95,9 @@ describe('List detail', () => {
   });
 
   it('draws only the row that was ticked or changed, and counts a tick as one change', async () => {
-    const { ana, ben, ids, sync } = await openMarket(['Tea', 'Rice', 'Salt', 'Oil'].map((name) => ({ name })));
+    const { ana, ben, ids, sync } = await openMarket(
+      ['Tea', 'Rice', 'Salt', 'Oil'].map((name) => ({ name })),
+    );
     mockDrawn.length = 0;
     await sync(() => ben.replica.commit([updateRow('listItems', ids.Salt, { note: 'Fine' })]));
     ana.network.offline = true;

@@ -131,7 +131,7 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
           onSubmit={submit}
           trailing={
             <IconButton
-              icon={detailed ? 'x' : 'sliders'}
+              icon={detailed ? 'chevron-down' : 'sliders'}
               color="quiet"
               label={t(detailed ? 'lists.composer.fewerDetails' : 'lists.composer.moreDetails')}
               onPress={toggleDetails}

@@ -78,27 +78,25 @@ function TickableRow({ entry, view, leaving, warning, caption }: Props & Shown) 
   const face = (
     <>
       <CheckCircle checked={checked} />
-      <View style={styles.words}>
-        <Text variant="row" color={checked ? 'quiet' : 'title'} style={checked && styles.struck}>
-          {name}
-        </Text>
-        {note !== null && (
-          <Text variant="caption" numberOfLines={4}>
-            {note}
+      <View style={styles.beside}>
+        <View style={styles.words}>
+          <Text variant="row" color={checked ? 'quiet' : 'title'} style={checked && styles.struck}>
+            {name}
           </Text>
-        )}
-        {warning !== undefined && (
-          <Text variant="pill" color="bad">
-            {warning}
-          </Text>
-        )}
-        {caption !== undefined && <Text variant="caption">{caption}</Text>}
-      </View>
-      {amount !== undefined && (
-        <View style={styles.amount}>
-          <Pill label={amount} tone={checked ? 'neutral' : 'brand'} />
+          {note !== null && (
+            <Text variant="caption" numberOfLines={4}>
+              {note}
+            </Text>
+          )}
+          {warning !== undefined && (
+            <Text variant="pill" color="bad">
+              {warning}
+            </Text>
+          )}
+          {caption !== undefined && <Text variant="caption">{caption}</Text>}
         </View>
-      )}
+        {amount !== undefined && <Pill label={amount} tone={checked ? 'neutral' : 'brand'} />}
+      </View>
     </>
   );
 
@@ -146,7 +144,8 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   withoutButton: { paddingRight: size.touch },
-  words: { flex: 1 },
+  // A long amount drops under the name instead of squeezing it.
+  beside: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   struck: { textDecorationLine: 'line-through' },
-  amount: { maxWidth: '40%' },
 });

@@ -132,5 +132,5 @@ export const openItemEditor = (line: Line) => void openSheet(<ItemEditor line={l
 const styles = StyleSheet.create({
   amounts: { gap: space.sm },
   pair: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.md },
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
 });
