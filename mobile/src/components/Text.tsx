@@ -37,6 +37,9 @@ const useInks = themedStyles(
     >,
 );
 
+// In a browser's row, a long word would otherwise push its neighbours off the screen instead of breaking.
+const styles = StyleSheet.create({ text: { minWidth: 0 } });
+
 interface Props extends TextProps {
   variant?: Variant;
   color?: ColorName;
@@ -44,5 +47,11 @@ interface Props extends TextProps {
 
 export function Text({ variant = 'body', color = DEFAULT_COLORS[variant], style, ...props }: Props) {
   const inks = useInks();
-  return <NativeText maxFontSizeMultiplier={2} {...props} style={[variants[variant], inks[color], style]} />;
+  return (
+    <NativeText
+      maxFontSizeMultiplier={2}
+      {...props}
+      style={[styles.text, variants[variant], inks[color], style]}
+    />
+  );
 }

@@ -1,9 +1,9 @@
-import { signInBody, signUpBody, typedCode } from '@family-organizer/household';
+import { appleSignInBody, signInBody, signUpBody, typedCode } from '@family-organizer/household';
 import { readInvitation, readServerAddress, type Invitation } from '@family-organizer/household/invitations';
 import { RequestError } from '@family-organizer/sync';
 import { t } from 'i18next';
 import { useState } from 'react';
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import { useClient, useClientState } from '@/hooks/useClient';
 import { useForm } from '@/hooks/useForm';
@@ -16,7 +16,6 @@ import { useServerInfo } from './useServerInfo';
 const FIELD_OF = {
   wrong_credentials: 'password',
   email_taken: 'email',
-  invalid_code: 'code',
 } as const;
 
 const readServer = (typed: string) =>
@@ -52,8 +51,10 @@ export function useSignIn() {
   const [filledFrom, setFilledFrom] = useState<Invitation | null>(null);
   if (invitation !== filledFrom) {
     setFilledFrom(invitation);
-    if (invitation) form.set({ server: invitation.serverUrl, code: invitation.code });
-    if (invitation) setSettledUrl(invitation.serverUrl);
+    if (invitation) {
+      form.set({ server: invitation.serverUrl, code: invitation.code });
+      setSettledUrl(invitation.serverUrl);
+    }
   }
 
   function settleServer() {
@@ -63,24 +64,31 @@ export function useSignIn() {
   }
 
   /** Words the refusals that mean something of their own here, and passes the others on. */
-  function explain(error: unknown) {
-    const code = error instanceof RequestError ? error.code : null;
-    if (code === 'unreachable') {
+  function explain(error: unknown, sentCode: string | undefined) {
+    const failure = error instanceof RequestError ? error.code : null;
+    if (failure === 'unreachable') {
       const offline = t(signedOut?.expired ? 'auth.connectAgain' : 'auth.connectFirst');
       return form.setErrors({
         form: offline,
         server: fixedServerUrl ? undefined : t('auth.server.unreachable'),
       });
     }
-    if (code === 'not_the_api' && !fixedServerUrl)
+    if (failure === 'not_the_api' && !fixedServerUrl)
       return form.setErrors({ server: t('auth.server.notOurs') });
-    if (code === 'invitation_required' || code === 'invalid_code') {
+    if (failure === 'invitation_required' || failure === 'invalid_code') {
       setCodeRefused(true);
       return form.setErrors({
-        code: t(`common.failures.${form.values.code ? 'invalid_code' : 'invitation_required'}`),
+        code: t(`common.failures.${sentCode ? 'invalid_code' : 'invitation_required'}`),
       });
     }
     throw error;
+  }
+
+  /** A link's code goes to its own server only. */
+  function codeFor(serverUrl: string | null) {
+    if (needsCode) return codeIn(form.values.code);
+    const link = readInvitation(form.values.server) ?? invitation;
+    return link?.serverUrl === serverUrl ? link.code : undefined;
   }
 
   function enter<Schema extends z.ZodType>(
@@ -88,20 +96,20 @@ export function useSignIn() {
     call: (serverUrl: string, body: z.output<Schema>) => Promise<void>,
   ) {
     const reading = readServer(form.values.server);
-    const code = needsCode ? codeIn(form.values.code) : undefined;
+    const serverUrl = 'serverUrl' in reading ? reading.serverUrl : null;
+    const code = codeFor(serverUrl);
     const found = 'fault' in reading ? { server: t(`auth.server.${reading.fault}`) } : {};
     const body = form.check(schema, { ...form.values, code }, found);
-    if (body === undefined || 'fault' in reading) return;
-    const { serverUrl } = reading;
+    if (body === undefined || serverUrl === null) return;
     settleServer();
-    // Family setup then offers the same code, so that it is typed once.
-    if (code) acceptInvitation({ serverUrl, code: typedCode.parse(code) });
     const attempt = async () => {
       // A typed address gets no password until it has shown that it is a Family Organizer.
       if (!fixedServerUrl) await account.checkServer(serverUrl);
       await call(serverUrl, body);
+      // Family setup then offers the same code, so that it is typed once.
+      if (needsCode && code) acceptInvitation({ serverUrl, code: typedCode.parse(code) });
     };
-    void form.send(() => attempt().catch(explain), FIELD_OF);
+    void form.send(() => attempt().catch((error: unknown) => explain(error, code)), FIELD_OF);
   }
 
   const submit = () =>
@@ -110,10 +118,9 @@ export function useSignIn() {
       : enter(signInBody, (serverUrl, body) => account.signIn(serverUrl, body));
 
   const continueWithApple = () =>
-    enter(z.object({ code: typedCode.optional() }), async (serverUrl, { code }) => {
+    enter(appleSignInBody.pick({ code: true }), async (serverUrl, { code }) => {
       const proof = await appleSignIn?.authorize();
-      const invited = invitation?.serverUrl === serverUrl ? invitation.code : undefined;
-      if (proof) await account.signInWithApple(serverUrl, { ...proof, code: code ?? invited });
+      if (proof) await account.signInWithApple(serverUrl, { ...proof, code });
     });
 
   function switchMode() {

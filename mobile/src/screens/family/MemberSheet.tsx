@@ -73,7 +73,7 @@ function OpenTasks({ userId }: { userId: string }) {
       {tasks.slice(0, TASKS_SHOWN).map((task) => (
         <MenuRow
           key={task.id}
-          icon="check-square"
+          icon="clipboard"
           label={task.title}
           caption={task.dueDate ? dayInWords(task.dueDate, today) : undefined}
           onPress={() => open(task)}

@@ -1,0 +1,148 @@
+import { act, screen } from '@testing-library/react-native';
+import { setStringAsync } from 'expo-clipboard';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Share } from 'react-native';
+
+import { fill, press, renderApp } from '@/testing/renderApp';
+
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+
+const DAY = 24 * 60 * 60 * 1000;
+const phaseOf = (phone) => phone.client.state.getState().phase;
+const familyOf = ({ replica }) => replica.rows.get('families', replica.familyId);
+const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
+
+async function openFamilyTab(options) {
+  const app = await renderApp(options);
+  await press(/Family/, 'tab');
+  return app;
+}
+
+describe('the Family tab', () => {
+  it('copies, shares and draws the invitation, at the address that other phones can reach', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({});
+    const { ana, server } = await renderApp();
+    server.info.publicUrl = 'https://casa.example.com';
+    await press(/Family/, 'tab');
+    const { inviteCode } = familyOf(ana);
+    const link = `https://casa.example.com/join/${inviteCode}`;
+
+    await press('Copy');
+    expect(setStringAsync).toHaveBeenCalledWith(inviteCode);
+    await press('Share');
+    expect(share).toHaveBeenCalledWith({ message: expect.stringContaining(link) });
+    await press('QR code');
+    await see(link);
+  });
+
+  it('says that a code has expired, and renews it', async () => {
+    const { ana, clock, sync } = await renderApp();
+    const old = familyOf(ana).inviteCode;
+    ana.client.setForeground(false);
+    await sync(() => clock.advance(7 * DAY));
+    await press(/Family/, 'tab');
+    await see('This code has expired.');
+    expect(screen.queryByRole('button', { name: 'Copy' })).toBeNull();
+
+    await press('New code');
+    await press('Make new code');
+    await see(/Valid until/);
+    expect(screen.getByTestId('invitation-code')).not.toHaveTextContent(old);
+  });
+
+  it('adds a child once, although the first answer is lost', async () => {
+    const { ana, server } = await openFamilyTab();
+    await press('Add a child');
+    await fill("Child's name", 'Mia');
+    ana.network.intercept = async (request) => {
+      await server.answer(request);
+      throw new Error('lost');
+    };
+    await press('Add child');
+    await see(/needs a connection/);
+
+    ana.network.intercept = undefined;
+    await press('Add child');
+    expect(screen.getAllByRole('button', { name: 'Mia, Member, No open tasks, no account' })).toHaveLength(1);
+  });
+
+  it('refuses an admin who has just been demoted, and takes their controls away', async () => {
+    const { ana, ben } = await openFamilyTab({
+      before: ({ ana, ben }) => ana.client.family.updateMember(ben.user.id, { role: 'admin' }),
+    });
+    await press('Rename family');
+    await fill('Family name', 'Nido');
+    await act(() => ben.client.family.updateMember(ana.user.id, { role: 'member' }));
+    await press('Save');
+    await see('Only an admin can do this.');
+    expect(familyOf(ana).name).toBe('Casa');
+    expect(screen.queryByText('New code', { includeHiddenElements: true })).toBeNull();
+  });
+});
+
+describe('leaving', () => {
+  it('never leaves children without an admin', async () => {
+    await openFamilyTab({ members: ['Ana'], children: ['Mia'] });
+    await press('Leave family');
+    await see(/nobody else here has an account/);
+    await press(/Remove Mia/);
+    await press('Remove');
+    await see('Leave and delete Casa?');
+  });
+
+  it('stops to warn someone who has become the last member without knowing', async () => {
+    const { ana, ben } = await openFamilyTab({
+      before: ({ ana, ben }) => ana.client.family.updateMember(ben.user.id, { role: 'admin' }),
+    });
+    await press('Leave family');
+    ana.network.offline = true;
+    await act(() => ben.client.family.leave());
+    await press('Leave');
+    await see(/needs a connection/);
+
+    ana.network.offline = false;
+    await press('Leave');
+    await see('Leave and delete Casa?');
+    expect(phaseOf(ana)).toBe('inFamily');
+  });
+});
+
+describe('the settings', () => {
+  it('hand an export to the share sheet with no connection', async () => {
+    const { ana } = await openFamilyTab({ before: ({ add }) => add('shoppingLists', { name: 'Market' }) });
+    ana.network.offline = true;
+    await press('Account and settings');
+    await press('Export family data');
+    await press('One file (JSON)');
+    const [uri, { mimeType }] = shareAsync.mock.lastCall;
+    expect(mimeType).toBe('application/json');
+    expect(JSON.parse(await new File(uri).text()).shoppingLists).toMatchObject([{ name: 'Market' }]);
+  });
+
+  it('send what is waiting before signing out, without a question', async () => {
+    const { ana, ben, add, sync } = await openFamilyTab();
+    await press('Account and settings');
+    await sync(() => {
+      ana.network.offline = true;
+      add('shoppingLists', { name: 'Market' });
+    });
+    ana.network.offline = false;
+    await press('Sign out');
+    await sync();
+    expect(phaseOf(ana)).toBe('signedOut');
+    expect(ben.replica.rows.all('shoppingLists')).toMatchObject([{ name: 'Market' }]);
+  });
+
+  it('offer the export before signing out drops the only copy', async () => {
+    const { ana } = await openFamilyTab();
+    await press('Account and settings');
+    ana.network.intercept = () => ({ status: 409, body: '{"error":"unknown_membership","message":""}' });
+    await press('Sign out');
+    await see('This may be the only copy');
+    await press('Export the data first');
+    await see('Spreadsheets (CSV)');
+    expect(phaseOf(ana)).toBe('inFamily');
+  });
+});
