@@ -17,9 +17,11 @@ interface Props {
   leading?: ReactNode;
   /** Where the label alone would not say what it does. */
   name?: string;
+  /** Shares the row's width evenly with the others, for short labels. */
+  even?: boolean;
 }
 
-export function Chip({ label, onPress, onLongPress, selected, leading, name }: Props) {
+export function Chip({ label, onPress, onLongPress, selected, leading, name, even }: Props) {
   const styles = useStyles();
   return (
     <Touchable
@@ -27,9 +29,9 @@ export function Chip({ label, onPress, onLongPress, selected, leading, name }: P
       {...toggleState(selected)}
       onPress={onPress}
       onLongPress={onLongPress}
-      style={styles.target}
+      style={[styles.target, even && styles.evenTarget]}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <View style={[styles.chip, even && styles.evenChip, selected && styles.selected]}>
         {leading}
         <Text variant="label" color={selected ? 'onBrand' : 'title'} numberOfLines={1} style={styles.label}>
           {label}
@@ -70,6 +72,8 @@ const useStyles = themedStyles((colors) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  evenTarget: { flexGrow: 1, maxWidth: 88 },
+  evenChip: { paddingHorizontal: space.xs },
   selected: { backgroundColor: colors.brand, borderColor: colors.brand },
   label: { flexShrink: 1 },
   wrapping: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },

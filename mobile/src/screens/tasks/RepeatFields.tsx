@@ -33,6 +33,7 @@ function WeekdayChips({ form }: Props) {
         key={weekday}
         label={formatDate(noonOf(day), 'shortWeekday')}
         name={formatDate(noonOf(day), 'weekday')}
+        even
         selected={chosen}
         onPress={() => form.set({ weekdays: toggled })}
       />

@@ -1,7 +1,15 @@
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { t } from 'i18next';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import {
+  useCallback,
+  useDeferredValue,
+  useLayoutEffect,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 
 import { SectionHeader } from '@/components/SectionHeader';
 import { keepToastsClearOf } from '@/components/toasts';
@@ -10,12 +18,15 @@ import { size, space } from '@/theme';
 
 import { entriesOf, type Entry } from './entries';
 import type { TaskFilter } from './indexes';
-import { TaskRow } from './TaskRow';
+import { ROW_HEIGHT, TaskRow } from './TaskRow';
 import { useRowActions } from './useRowActions';
 import { useSteadyTasks } from './useSteadyTasks';
 
 /** The list lays out all that it is given, so it gets the tasks a page at a time. */
 const PAGE = 40;
+/** The least that the header, the chips, the summary and the tabs take of the screen. */
+const BARS_HEIGHT = 300;
+const DRAW_AHEAD = 250;
 const HOLD_AFTER_TOUCH_MS = 1_000;
 const HOLD_AFTER_PILL_MS = 2_500;
 
@@ -35,8 +46,11 @@ export function TaskList({ filter, header, empty }: Props) {
 
   const [shown, setShown] = useState({ filter, count: PAGE });
   if (shown.filter !== filter) setShown({ filter, count: PAGE });
-  const { count } = shown;
-  const showMore = () => count < tasks.length && setShown({ filter, count: count * 2 });
+  // A new filter paints the rows in view first, and those past the screen's edge a moment later.
+  const settled = useDeferredValue(filter) === filter;
+  const screenful = Math.max(1, Math.ceil((useWindowDimensions().height - BARS_HEIGHT) / ROW_HEIGHT));
+  const count = settled ? shown.count : screenful;
+  const showMore = () => settled && count < tasks.length && setShown({ filter, count: count * 2 });
   const entries = useMemo(() => entriesOf(tasks, count, filter, today), [tasks, count, filter, today]);
 
   const list = useRef<FlashListRef<Entry>>(null);
@@ -68,6 +82,7 @@ export function TaskList({ filter, header, empty }: Props) {
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderEntry}
+        drawDistance={DRAW_AHEAD}
         onEndReached={showMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={header}

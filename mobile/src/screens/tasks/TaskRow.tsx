@@ -1,4 +1,5 @@
 import type { Task } from '@family-organizer/household';
+import { sectionOf } from '@family-organizer/household/tasks';
 import { t } from 'i18next';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
@@ -16,6 +17,9 @@ import { space } from '@/theme';
 import type { RowActions } from './useRowActions';
 import { dueInWords, finishInWords, repeatInWords } from './words';
 
+/** With one line of title, in text of the normal size. */
+export const ROW_HEIGHT = 62;
+
 const TONES = { todo: 'neutral', in_progress: 'warning', done: 'good' } as const;
 
 /** When a task is due and how it repeats, or who finished it and when. */
@@ -25,9 +29,10 @@ export function TaskDetails({ task }: { task: Task }) {
   if (task.completedAt !== null) {
     return <Text variant="caption">{finishInWords(task.completedAt, finisher?.displayName, today)}</Text>;
   }
-  const color = task.dueDate !== null && task.dueDate < today ? 'bad' : 'quiet';
+  const overdue = sectionOf(task, today) === 'overdue';
+  const color = overdue ? 'bad' : 'quiet';
   return (
-    <Text variant="caption" color={color}>
+    <Text variant={overdue ? 'pill' : 'caption'} color={color}>
       {dueInWords(task.dueDate, today)}
       {task.repeat && (
         <>
@@ -85,7 +90,7 @@ export const TaskRow = memo(function TaskRow({ taskId, first, last, actions }: P
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: 62, flexDirection: 'row' },
+  row: { minHeight: ROW_HEIGHT, flexDirection: 'row' },
   avatar: { justifyContent: 'center', paddingLeft: space.md, paddingRight: 10 },
   words: { flex: 1, justifyContent: 'center', paddingVertical: space.sm },
   // As wide as the longest status and as tall as the row, so that the next tap lands on it too.

@@ -6,6 +6,7 @@ import { ScrollView, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { Card } from '@/components/Card';
+import { Icon } from '@/components/Icon';
 import { SectionHeader } from '@/components/SectionHeader';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
@@ -30,6 +31,7 @@ const Tally = memo(function Tally({ user, chosen, onFilter }: TallyProps) {
   const count = useFromRows((rows) =>
     countFinishedThisWeek(rows.select(finishedTasksByMember, user.id), today),
   );
+  const color = count > 0 ? 'good' : 'quiet';
   return (
     <Touchable
       aria-label={t('tasks.week.name', { name: user.displayName, count })}
@@ -42,8 +44,8 @@ const Tally = memo(function Tally({ user, chosen, onFilter }: TallyProps) {
         <Text variant="label" numberOfLines={1}>
           {user.displayName.split(/\s/)[0]}
         </Text>
-        <Text variant="caption" color={count > 0 ? 'good' : 'quiet'}>
-          {t('tasks.week.done', { count })}
+        <Text variant="caption" color={color}>
+          <Icon name="check" size={12} color={color} /> {count}
         </Text>
       </View>
     </Touchable>
