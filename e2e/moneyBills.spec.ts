@@ -12,7 +12,10 @@ test('a monthly bill is checked, clamped, paid, repriced and ended', async ({
   openPhone,
 }) => {
   const housing = await ana.add('budgetCategories', { name: 'Housing', monthlyLimitMinor: 0 });
-  const page = await openInMidJanuary(await openPhone(ana), 'Bills');
+  const page = await openInMidJanuary(
+    await openPhone(ana, { viewport: { width: 320, height: 568 } }),
+    'Bills',
+  );
   await expect(page.getByText('No bills this month')).toBeVisible();
 
   await test.step('bad input is named beside its field, and the draft stays', async () => {
@@ -29,6 +32,7 @@ test('a monthly bill is checked, clamped, paid, repriced and ended', async ({
       /before the start/,
     ]);
     await expect(field(page, 'Amount')).toHaveValue('1.005');
+    expect(await page.evaluate(() => document.documentElement.scrollWidth)).toBe(320);
     await expectAccessible(page);
   });
 
@@ -62,6 +66,7 @@ test('a monthly bill is checked, clamped, paid, repriced and ended', async ({
     await field(page, 'Start month').selectOption('2027-02');
     await save(page);
     await expect(page.getByRole('alert')).toContainText('January 2027 is paid');
+    await expect(page.getByRole('alert')).toBeInViewport();
     await field(page, 'Start month').selectOption('2027-01');
     await save(page);
     await expect(bill(page, 'Rent')).toContainText('€1,234.50');

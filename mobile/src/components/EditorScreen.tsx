@@ -8,6 +8,7 @@ import { space } from '@/theme';
 import { Button } from './Button';
 import { BackHeader } from './headers';
 import { IconButton } from './IconButton';
+import { RevealContext, useErrorScroller } from './revealError';
 import { Screen, ScrollBody } from './Screen';
 import { confirmDiscard } from './sheets/ask';
 
@@ -36,6 +37,11 @@ interface Props {
 /** A form on a screen of its own, with Save above the keyboard. */
 export function EditorScreen({ title, onSave, onDelete, children }: Props) {
   const { t } = useTranslation();
+  const { scroller, reveal, revealFirstError } = useErrorScroller();
+  const save = () => {
+    onSave();
+    revealFirstError();
+  };
   return (
     <Screen
       header={
@@ -45,9 +51,11 @@ export function EditorScreen({ title, onSave, onDelete, children }: Props) {
           )}
         </BackHeader>
       }
-      footer={<Button label={t('common.save')} onPress={onSave} style={styles.save} />}
+      footer={<Button label={t('common.save')} onPress={save} style={styles.save} />}
     >
-      <ScrollBody>{children}</ScrollBody>
+      <ScrollBody ref={scroller}>
+        <RevealContext value={reveal}>{children}</RevealContext>
+      </ScrollBody>
     </Screen>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { font, radius, size, space, themedStyles } from '@/theme';
 
+import { useRevealed } from './revealError';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -14,8 +15,9 @@ export interface FieldProps {
 
 /** A label above a control and its error or hint below. The control carries the accessible name itself. */
 export function FieldFrame({ label, error, hint, style, children }: FieldProps & { children: ReactNode }) {
+  const ref = useRevealed(error !== undefined);
   return (
-    <View style={[styles.frame, style]}>
+    <View ref={ref} style={[styles.frame, style]}>
       <Text variant="label">{label}</Text>
       {children}
       {error === undefined && hint !== undefined && <Text variant="caption">{hint}</Text>}

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, Ref } from 'react';
 import { ScrollView, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -40,7 +40,7 @@ export function Column({ grow, children }: { grow?: boolean; children: ReactNode
 }
 
 /** Scrolling content with the page's margins, for forms and short pages. */
-export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps) {
+export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (

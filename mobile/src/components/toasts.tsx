@@ -86,6 +86,8 @@ function Bubble({ text, action }: Message) {
 }
 
 const config: ToastConfig = {
+  // Until the first toast the library lays out an unseen one of its own, too wide for a small phone.
+  success: () => null,
   message: ({ isVisible, props }) => isVisible && <Bubble {...(props as Message)} />,
 };
 

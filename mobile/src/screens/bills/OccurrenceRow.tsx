@@ -1,5 +1,7 @@
 import { formatAmount, type Notation, type Occurrence } from '@family-organizer/household/money';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { shallow } from 'zustand/shallow';
 
 import { CheckCircle } from '@/components/CheckCircle';
 import { IconButton } from '@/components/IconButton';
@@ -14,7 +16,12 @@ import { AmountRow, rowLayout } from '@/screens/money/AmountRow';
 
 import { deleteBill, toggleOccurrence } from './actions';
 
-export function OccurrenceRow({ occurrence, notation }: { occurrence: Occurrence; notation: Notation }) {
+interface Props {
+  occurrence: Occurrence;
+  notation: Notation;
+}
+
+function Row({ occurrence, notation }: Props) {
   const { t } = useTranslation();
   const replica = useReplica();
   const today = useToday();
@@ -64,3 +71,14 @@ export function OccurrenceRow({ occurrence, notation }: { occurrence: Occurrence
     </SwipeRow>
   );
 }
+
+const inputsOf = ({ occurrence: { bill, month, status, payments }, notation }: Props) => [
+  notation,
+  bill,
+  month,
+  status,
+  ...payments,
+];
+
+/** Occurrences are worked out anew after each payment, but only the row that was paid is drawn again. */
+export const OccurrenceRow = memo(Row, (before, after) => shallow(inputsOf(before), inputsOf(after)));
