@@ -54,9 +54,12 @@ export default defineConfig(
       'no-restricted-syntax': [
         'error',
         ...[
-          'ImportSpecifier[imported.name=/^((Flat|Section|Virtualized)List|Trans|SvgXml|Swipeable)$/]',
-          'JSXAttribute[name.name=/^(entering|exiting|layout)$/]',
-        ].map((selector) => ({ selector, message: 'The web build lacks it: see mobile/leftOutOnWeb.js.' })),
+          'ImportSpecifier[imported.name=/^((Flat|Section|Virtualized)List|Trans|SvgXml|Swipeable|withSpring|withDecay|interpolateColor)$/]',
+          'JSXAttribute[name.name=/^(entering|exiting|layout|numColumns)$/]',
+        ].map((selector) => ({
+          selector,
+          message: 'The web build lacks it: see mobile/metro/leftOutOnWeb.js.',
+        })),
       ],
     },
   },

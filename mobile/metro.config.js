@@ -1,10 +1,11 @@
 const { getDefaultConfig } = require('expo/metro-config');
 
-const { isLeftOutOnWeb } = require('./leftOutOnWeb');
+const { isLeftOutOnWeb } = require('./metro/leftOutOnWeb');
 
 const config = getDefaultConfig(__dirname);
 
 config.resolver.assetExts.push('woff2');
+config.transformer.minifierPath = require.resolve('./metro/minify');
 
 // A module runs when it is first used, not when the app starts.
 config.transformer.getTransformOptions = async () => ({

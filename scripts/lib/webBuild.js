@@ -14,9 +14,7 @@ const INPUTS = [
   'packages/sync/src',
   'scripts/lib/webBuild.js',
   ...['index.ts', 'src', 'public', 'serviceWorker.js'].map((name) => `mobile/${name}`),
-  ...['app.config.js', 'babel.config.js', 'metro.config.js', 'leftOutOnWeb.js'].map(
-    (name) => `mobile/${name}`,
-  ),
+  ...['app.config.js', 'babel.config.js', 'metro.config.js', 'metro'].map((name) => `mobile/${name}`),
 ];
 
 /** @param {string} folder */

@@ -9,6 +9,9 @@ const FEATURES = {
   'react-native-reanimated/lib/module': [
     'layoutReanimation/(defaultAnimations|defaultTransitions|web/animation)/',
     'screenTransition/',
+    'animation/(spring|decay)/',
+    'interpolateColor',
+    'jestUtils',
     'css/native/',
     'component/(FlatList|PerformanceMonitor)',
     'platform-specific/workletsVersion',
@@ -19,6 +22,7 @@ const FEATURES = {
   ],
   // Long lists are FlashLists.
   'react-native-web/dist': ['vendor/react-native/Virtualized(Section)?List/index'],
+  '@shopify/flash-list/dist': ['benchmark/', 'recyclerview/layout-managers/(Grid|Masonry)'],
   'react-native-svg/lib/module': ['xml'],
   'react-i18next/dist/es': ['Trans', 'IcuTrans'],
   'expo-crypto/build': ['aes/'],
