@@ -11,6 +11,7 @@ import {
 } from 'react';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 
+import { Cell } from '@/components/Cell';
 import { SectionHeader } from '@/components/SectionHeader';
 import { keepToastsClearOf } from '@/components/toasts';
 import { useToday } from '@/hooks/useToday';
@@ -82,6 +83,7 @@ export function TaskList({ filter, header, empty }: Props) {
         keyExtractor={keyOf}
         getItemType={kindOf}
         renderItem={renderEntry}
+        CellRendererComponent={Cell}
         drawDistance={DRAW_AHEAD}
         onEndReached={showMore}
         onEndReachedThreshold={1}

@@ -3,9 +3,9 @@ import { memo, useCallback, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Cell } from '@/components/Cell';
 import { space } from '@/theme';
 
-import { Cell } from './Cell';
 import type { Entry } from './entries';
 import { AisleHeading, BoughtHeading, NothingToBuy } from './headings';
 import { ItemRow } from './ItemRow';
