@@ -91,6 +91,7 @@ test('two phones share a rotating chore and get one next turn', async ({ family,
   await button(anas, 'Bins: To do').click();
   await goOnline(anas);
   await expectSynced(anas);
+  await expect(pills(bens)).toHaveCount(2);
   await tapSpot(bens, button(bens, 'Bins: Completed'), 3);
   await goOnline(bens);
   await expectSynced(bens);
@@ -224,4 +225,11 @@ test('every row of a long list is reached, and stays under two quick taps', asyn
   }).toPass({ intervals: [0] });
   await button(page, 'In progress').click();
   await expect(button(page, 'Chore 0: In progress')).toBeInViewport();
+
+  // Recycled rows must still come in order for the keyboard.
+  await button(page, 'Chore 0: In progress').focus();
+  for (const number of [1, 2, 3, 4, 6]) {
+    for (let control = 0; control < 3; control++) await page.keyboard.press('Tab');
+    await expect(button(page, `Chore ${number}: In progress`)).toBeFocused();
+  }
 });

@@ -1,5 +1,5 @@
 import { addDays, noonOf, weekdayOf } from '@family-organizer/household';
-import { mondayOf, toggleTurn, type TaskDraft } from '@family-organizer/household/tasks';
+import { mondayOf, toggleTurn, toggleWeekday, type TaskDraft } from '@family-organizer/household/tasks';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar } from '@/components/Avatar';
@@ -21,21 +21,18 @@ interface Props {
 
 function WeekdayChips({ form }: Props) {
   const { t } = useTranslation();
-  const monday = mondayOf(useToday());
-  const { weekdays } = form.values;
+  const today = useToday();
   const chips = Array.from({ length: 7 }, (_, offset) => {
-    const day = addDays(monday, offset);
+    const day = addDays(mondayOf(today), offset);
     const weekday = weekdayOf(day);
-    const chosen = weekdays.includes(weekday);
-    const toggled = chosen ? weekdays.filter((other) => other !== weekday) : [...weekdays, weekday];
     return (
       <Chip
         key={weekday}
         label={formatDate(noonOf(day), 'shortWeekday')}
         name={formatDate(noonOf(day), 'weekday')}
         even
-        selected={chosen}
-        onPress={() => form.set({ weekdays: toggled })}
+        selected={form.values.weekdays.includes(weekday)}
+        onPress={() => form.set(toggleWeekday(form.values, weekday, today))}
       />
     );
   });

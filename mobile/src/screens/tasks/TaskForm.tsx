@@ -9,7 +9,7 @@ import {
 } from '@family-organizer/household/tasks';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { DateField } from '@/components/DateField';
@@ -17,7 +17,7 @@ import { EditorScreen, useLeaveGuard } from '@/components/EditorScreen';
 import { SelectField } from '@/components/SelectField';
 import { confirmDiscard } from '@/components/sheets/ask';
 import { TextField } from '@/components/TextField';
-import { showToast, showUndo } from '@/components/toasts';
+import { showUndo } from '@/components/toasts';
 import { useForm } from '@/hooks/useForm';
 import { useMembers } from '@/hooks/useMembers';
 import { useReplica } from '@/hooks/useReplica';
@@ -44,7 +44,6 @@ export function TaskForm({ task, initial }: Props) {
   const today = useToday();
   const form = useForm(initial);
   const leave = useLeaveGuard(form.dirty);
-  const titleInput = useRef<TextInput>(null);
 
   // The screen takes a moment to go, and a second tap in that moment must not act again.
   const finished = useRef(false);
@@ -64,9 +63,6 @@ export function TaskForm({ task, initial }: Props) {
       );
     }
     form.setErrors(Object.fromEntries(issues.map((issue) => [issue.path.at(-1), describeIssue(issue)])));
-    // The field at fault may be out of view.
-    if (issues[0]?.path[0] === 'title') titleInput.current?.focus();
-    else showToast(t('tasks.editor.notSaved'));
   }
 
   const dropDraft = async () => !form.dirty || confirmDiscard();
@@ -89,7 +85,6 @@ export function TaskForm({ task, initial }: Props) {
     >
       {task?.status === 'done' && <TaskDetails task={task} />}
       <TextField
-        ref={titleInput}
         label={t('tasks.editor.title')}
         autoFocus={!task}
         returnKeyType="done"

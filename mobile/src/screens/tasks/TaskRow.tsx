@@ -78,6 +78,8 @@ export const TaskRow = memo(function TaskRow({ taskId, first, last, actions }: P
         <TaskDetails task={task} />
       </Touchable>
       <Touchable
+        // A recycled row would otherwise hand the focus, and the next key press, to another task.
+        key={taskId}
         aria-label={t('tasks.pill', { title, status })}
         disabled={gone}
         onPress={() => actions.advance(taskId)}

@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 
 import { deriveId } from '../ids';
-import { checkDraft, draftOf, saveDraft, toggleTurn } from './draft';
+import { checkDraft, draftOf, saveDraft, toggleTurn, toggleWeekday } from './draft';
 
 const [ana, ben, mia] = ['ana', 'ben', 'mia'].map((name) => deriveId(name));
 const draft = (fields) => ({ ...draftOf({ title: 'Bins' }), ...fields });
@@ -43,4 +43,15 @@ it('gives the turn to the first member chosen, and passes it on when they are ta
   expect(current).toMatchObject({ assigneeId: ben, rotation: [ben, mia, ana] });
   expect(toggleTurn(current, ben)).toEqual({ assigneeId: mia, rotation: [mia, ana] });
   expect(toggleTurn(draft({ assigneeId: ben, rotation: [ben] }), ben).assigneeId).toBeNull();
+});
+
+it('moves a due date of today to the first chosen weekday, and leaves another date alone', () => {
+  const wednesday = '2027-01-06';
+  let current = draft({ unit: 'week', dueDate: wednesday });
+  const dueDates = [1, 4, 3, 3].map((weekday) => {
+    current = { ...current, ...toggleWeekday(current, weekday, wednesday) };
+    return current.dueDate;
+  });
+  expect(dueDates).toEqual(['2027-01-11', '2027-01-07', wednesday, '2027-01-07']);
+  expect(toggleWeekday(draft({ dueDate: '2027-02-02' }), 1, wednesday)).toEqual({ weekdays: [1] });
 });

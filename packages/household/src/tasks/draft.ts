@@ -2,6 +2,7 @@ import { changedFields, createRow, type Actor, type Edit } from '../edits';
 import type { Fields, Task } from '../rows/tables';
 import { taskFields, type RepeatRule } from '../rows/tasks';
 import { editTask } from './edits';
+import { firstOfWeekdays } from './recurrence';
 import { startingFrom } from './rotation';
 
 /** What the editor holds: text as it was typed, and repeat choices that survive switching between units. */
@@ -44,6 +45,16 @@ export function toggleTurn({ rotation, assigneeId }: TaskDraft, userId: string):
     rotation: rotation.filter((other) => other !== userId),
     assigneeId: assigneeId === userId ? successor : assigneeId,
   };
+}
+
+/** The due date follows the chosen weekdays, unless it has been set to some other day. */
+export function toggleWeekday(draft: TaskDraft, weekday: number, today: string): Partial<TaskDraft> {
+  const before = draft.weekdays;
+  const weekdays = before.includes(weekday)
+    ? before.filter((other) => other !== weekday)
+    : [...before, weekday];
+  const follows = draft.dueDate === firstOfWeekdays(before, today);
+  return follows ? { weekdays, dueDate: firstOfWeekdays(weekdays, today) } : { weekdays };
 }
 
 function fieldsOf(draft: TaskDraft) {

@@ -1,4 +1,12 @@
-export { checkDraft, createTask, draftOf, saveDraft, toggleTurn, type TaskDraft } from './draft';
+export {
+  checkDraft,
+  createTask,
+  draftOf,
+  saveDraft,
+  toggleTurn,
+  toggleWeekday,
+  type TaskDraft,
+} from './draft';
 export {
   deleteTask,
   editTask,

@@ -35,6 +35,12 @@ function onWeekdays(
   return addDays(after, Math.min(...gaps));
 }
 
+/** The first of those weekdays from today on, or today if there are none. */
+export function firstOfWeekdays(weekdays: number[], today: string): string {
+  const yesterday = addDays(today, -1);
+  return weekdays.length === 0 ? today : onWeekdays(yesterday, { every: 1, weekdays }, yesterday);
+}
+
 function everyMonths(start: string, step: number, monthDay: number, after: string): string {
   const steps = Math.floor((monthNumber(after) - monthNumber(start)) / step);
   const turn = (count: number) => dayInMonth(addMonths(monthOf(start), count * step), monthDay);
