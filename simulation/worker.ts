@@ -1,0 +1,27 @@
+import { runSeed } from './runSeed';
+import { Backend } from './world/Backend';
+
+export interface Job {
+  seeds: number[];
+  trace?: boolean;
+  stopAtFirstFailure?: boolean;
+}
+
+export interface Report {
+  seed: number;
+  violations: string[];
+  counts: Record<string, number>;
+}
+
+async function work({ seeds, trace, stopAtFirstFailure }: Job) {
+  const backend = await Backend.start();
+  for (const seed of seeds) {
+    const { violations, counts } = await runSeed(backend, seed, trace ? console.log : undefined);
+    await new Promise((resolve) => process.send!({ seed, violations, counts } satisfies Report, resolve));
+    if (stopAtFirstFailure && violations.length > 0) break;
+  }
+  await backend.close();
+  process.disconnect();
+}
+
+process.once('message', work);

@@ -1,0 +1,54 @@
+import { createClient, RequestError, type Client, type Committed, type Replica } from '@family-organizer/sync';
+
+import { Link } from './Link';
+import type { Phone } from './Phone';
+import type { World } from './World';
+
+/** One run of the app on a phone, or one tab of a browser, from its start to its crash. */
+export class App {
+  alive = true;
+  readonly link: Link;
+  readonly client: Client;
+  readonly startedAt: number;
+  lastAction: { replica: Replica; committed: Committed } | undefined;
+
+  constructor(
+    private readonly world: World,
+    readonly phone: Phone,
+    readonly name: string,
+  ) {
+    const { clock } = world;
+    this.startedAt = clock.now();
+    this.link = new Link(world, this);
+    this.client = createClient({
+      storage: phone.disk.open(() => this.alive),
+      newId: phone.newId,
+      clock: { now: () => clock.now() + phone.clockError, after: clock.after },
+      tabs: phone.openChannel?.(),
+      connect: () => this.link,
+    });
+    world.journal.watch(this);
+    this.attempt((client) => client.start());
+  }
+
+  get state() {
+    return this.client.state.getState();
+  }
+
+  get replica(): Replica | undefined {
+    const { state } = this;
+    return state.phase === 'inFamily' ? state.replica : undefined;
+  }
+
+  /** Starts something that a user would wait for. It may fail, but only in the ways that screens are ready for. */
+  attempt(call: (client: Client) => Promise<unknown>) {
+    call(this.client).catch((error: unknown) => {
+      this.world.check(error instanceof RequestError, 'calls fail in known ways', () => (error as Error).stack);
+    });
+  }
+
+  crash() {
+    this.alive = false;
+    this.client.stop();
+  }
+}

@@ -1,0 +1,68 @@
+import { restoreSnapshot, startTestApp, takeSnapshot, type TestApp } from '@family-organizer/backend/testing';
+import type { Membership, PushedRow, PushedTable } from '@family-organizer/household';
+import type { WireRequest } from '@family-organizer/sync/testing';
+
+import { toMembership, toPushedRow } from '../../backend/src/db/records';
+import type { StoredRow } from '../../backend/src/db/schema';
+
+export type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>;
+
+/** Tokens expire several times in each run. */
+const TOKEN_SECONDS = '25';
+
+/** The real server on SQLite in memory. Starting it takes longer than a run, so runs share one. */
+export class Backend {
+  private constructor(
+    private readonly server: TestApp,
+    private readonly time: { now(): number },
+    private readonly empty: Snapshot,
+  ) {}
+
+  static async start(): Promise<Backend> {
+    const time = { now: () => 0 };
+    const server = await startTestApp({ env: { ACCESS_TOKEN_SECONDS: TOKEN_SECONDS }, now: () => time.now() });
+    return new Backend(server, time, await takeSnapshot(server.context));
+  }
+
+  get events() {
+    return this.server.context.events;
+  }
+
+  get db() {
+    return this.server.context.db;
+  }
+
+  /** Empties the database and goes over to a run's clock. */
+  async reset(now: () => number) {
+    this.events.removeAllListeners();
+    this.time.now = () => 0;
+    await this.restore(this.empty);
+    this.time.now = now;
+  }
+
+  async answer({ method, path, query, headers, body }: WireRequest) {
+    const answer = await this.server.app.inject({ method: method as 'GET', url: path, query, headers, body });
+    return { status: answer.statusCode, body: answer.body };
+  }
+
+  backUp = () => takeSnapshot(this.server.context);
+
+  restore = (snapshot: Snapshot) => restoreSnapshot(this.server.context, snapshot);
+
+  close = () => this.server.close();
+
+  /** Read from the database and not through a pull, which is among the things on trial. */
+  async rows(table: PushedTable): Promise<PushedRow[]> {
+    const stored = await this.db.selectFrom(table).selectAll().$castTo<StoredRow>().execute();
+    return stored.map((row) => toPushedRow(table, row));
+  }
+
+  async memberships(): Promise<Membership[]> {
+    return (await this.db.selectFrom('memberships').selectAll().execute()).map(toMembership);
+  }
+
+  async inviteCode(familyId: string): Promise<string | undefined> {
+    const found = this.db.selectFrom('families').select('inviteCode').where('id', '=', familyId);
+    return (await found.executeTakeFirst())?.inviteCode;
+  }
+}

@@ -1,0 +1,45 @@
+import type { TabChannel } from '@family-organizer/sync';
+import { sequentialIds, tabChannels } from '@family-organizer/sync/testing';
+
+import { App } from './App';
+import { Disk } from './Disk';
+import type { World } from './World';
+
+/** One member's device: a phone, or a browser with two tabs. */
+export class Phone {
+  online = true;
+  clockError = 0;
+  clockHasJumped = false;
+  apps: App[] = [];
+  readonly name: string;
+  readonly email: string;
+  readonly disk: Disk;
+  readonly newId: () => string;
+  readonly openChannel: (() => TabChannel) | undefined;
+
+  constructor(
+    private readonly world: World,
+    number: number,
+    private readonly tabs: number,
+  ) {
+    this.name = 'ABCDE'[number]!;
+    this.email = `${this.name.toLowerCase()}@example.com`;
+    this.disk = new Disk(world);
+    this.newId = sequentialIds(number + 1);
+    this.openChannel = tabs > 1 ? tabChannels() : undefined;
+  }
+
+  get running(): boolean {
+    return this.apps.length > 0;
+  }
+
+  start() {
+    while (this.apps.length < this.tabs) {
+      this.apps.push(new App(this.world, this, this.tabs > 1 ? `${this.name}${this.apps.length + 1}` : this.name));
+    }
+  }
+
+  crash() {
+    for (const app of this.apps.splice(0)) app.crash();
+  }
+}
