@@ -16,7 +16,12 @@ function readOptions() {
     }).values;
     if (Object.values(given).every((value) => /^[1-9]\d{0,8}$/.test(value))) {
       const { seeds = 300, from = 1, jobs = 1, seed } = given;
-      return { planted, seeds: seedsFrom(Number(from), Number(seeds)), jobs: Number(jobs), seed: Number(seed) };
+      return {
+        planted,
+        seeds: seedsFrom(Number(from), Number(seeds)),
+        jobs: Number(jobs),
+        seed: Number(seed),
+      };
     }
   } catch {
     // The usage says more than the parser's own message.
@@ -29,7 +34,9 @@ async function catchPlantedFaults(seeds: number[]): Promise<boolean> {
   let caughtAll = true;
   for (const fault of PLANTED_FAULTS) {
     const [failure] = failuresIn(await simulate({ seeds, fault, stopAtFirstFailure: true }));
-    const verdict = failure ? `caught by seed ${failure.seed} (${failure.violations[0]!.split(':')[0]})` : 'MISSED';
+    const verdict = failure
+      ? `caught by seed ${failure.seed} (${failure.violations[0]!.split(':')[0]})`
+      : 'MISSED';
     console.log(`${fault.name}: ${verdict}`);
     caughtAll &&= failure !== undefined;
   }
@@ -47,7 +54,9 @@ async function run(seeds: number[], jobs: number, trace: boolean): Promise<boole
   const counts = Object.entries(totalCounts(reports)).sort(([a], [b]) => a.localeCompare(b));
   if (!trace) for (const [event, count] of counts) console.log(`${String(count).padStart(9)}  ${event}`);
   const failed = failuresIn(reports).length;
-  console.log(`${reports.length - failed} seeds clean, ${failed} not, in ${Math.round((Date.now() - started) / 1000)} s.`);
+  console.log(
+    `${reports.length - failed} seeds clean, ${failed} not, in ${Math.round((Date.now() - started) / 1000)} s.`,
+  );
   return failed === 0;
 }
 

@@ -29,7 +29,9 @@ async function setUp(world: World) {
     phone.clockError = wrongClock(world);
     phones.push(phone);
     phone.start();
-    phone.apps[0]!.attempt(({ account }) => account.signUp(SERVER_URL, { email: phone.email, password: PASSWORD }));
+    phone.apps[0]!.attempt(({ account }) =>
+      account.signUp(SERVER_URL, { email: phone.email, password: PASSWORD }),
+    );
   }
   await clock.advance(3_000);
   const founders = [phones[0]!.apps[0]!, phones.at(-1)!.apps[0]!];
@@ -57,7 +59,8 @@ async function storm(world: World) {
 function removeRevived(world: World) {
   for (const { replica } of appsOf(world)) {
     const founder = appsOf(world).find(
-      (app) => app.replica && app.replica.userId === replica?.rows.get('families', replica.familyId)?.createdBy,
+      (app) =>
+        app.replica && app.replica.userId === replica?.rows.get('families', replica.familyId)?.createdBy,
     );
     for (const userId of replica?.status.getState().revivedUserIds ?? []) {
       world.note('removal repeated by hand');
@@ -92,7 +95,8 @@ async function calm(world: World) {
     await clock.advance(6_000);
     if (wasSettled && appsOf(world).every(isSettled) && before === (await activity())) return;
   }
-  const states = () => appsOf(world).map(({ state, replica }) => replica?.status.getState().connection ?? state.phase);
+  const states = () =>
+    appsOf(world).map(({ state, replica }) => replica?.status.getState().connection ?? state.phase);
   world.check(false, 'the devices come to rest', states);
 }
 
@@ -115,7 +119,11 @@ export interface Outcome {
   counts: Record<string, number>;
 }
 
-export async function runSeed(backend: Backend, seed: number, trace?: (line: string) => void): Promise<Outcome> {
+export async function runSeed(
+  backend: Backend,
+  seed: number,
+  trace?: (line: string) => void,
+): Promise<Outcome> {
   const world = new World(seed, backend, trace);
   try {
     for (const phase of [setUp, storm, calm, judge]) if (world.violations.length === 0) await phase(world);

@@ -20,7 +20,9 @@ function planting({ file, find, put }: PlantedFault): Plugin {
       const source = await readFile(join(ROOT, file), 'utf8');
       if (!source.includes(find)) throw new Error(`${file} no longer holds the line to break: ${find}`);
       const contents = source.replace(find, put);
-      onLoad({ filter: /\.ts$/ }, ({ path }) => (path === join(ROOT, file) ? { contents, loader: 'ts' } : null));
+      onLoad({ filter: /\.ts$/ }, ({ path }) =>
+        path === join(ROOT, file) ? { contents, loader: 'ts' } : null,
+      );
     },
   };
 }
@@ -59,17 +61,22 @@ export async function simulate({ seeds, jobs = 1, fault, onReport, ...job }: Opt
       platform: 'node',
       format: 'esm',
       external: ['better-sqlite3', '@node-rs/argon2'],
-      banner: { js: "import { createRequire as from_ } from 'node:module'; const require = from_(import.meta.url);" },
+      banner: {
+        js: "import { createRequire as from_ } from 'node:module'; const require = from_(import.meta.url);",
+      },
       plugins: fault ? [planting(fault)] : [],
     });
-    await Promise.all(Array.from({ length: jobs }, (_, turn) => work(seeds.filter((_, at) => at % jobs === turn))));
+    await Promise.all(
+      Array.from({ length: jobs }, (_, turn) => work(seeds.filter((_, at) => at % jobs === turn))),
+    );
     return reports.sort((a, b) => a.seed - b.seed);
   } finally {
     await rm(folder, { recursive: true });
   }
 }
 
-export const seedsFrom = (first: number, count: number) => Array.from({ length: count }, (_, at) => first + at);
+export const seedsFrom = (first: number, count: number) =>
+  Array.from({ length: count }, (_, at) => first + at);
 
 export const failuresIn = (reports: Report[]) => reports.filter(({ violations }) => violations.length > 0);
 

@@ -22,7 +22,8 @@ const inApp =
 const inFamily = (act: (world: World, app: App, replica: Replica) => unknown) =>
   inApp((world, app) => app.replica && act(world, app, app.replica));
 
-const isFounder = ({ userId, familyId, rows }: Replica) => rows.get('families', familyId)?.createdBy === userId;
+const isFounder = ({ userId, familyId, rows }: Replica) =>
+  rows.get('families', familyId)?.createdBy === userId;
 
 /** Anyone but the founder, so that a family always outlives its run. */
 function someoneElse({ random }: World, { rows, familyId }: Replica) {
@@ -101,7 +102,8 @@ async function restore(world: World) {
 }
 
 async function endSessions(world: World, { state }: App) {
-  if ('user' in state) await world.backend.db.deleteFrom('sessions').where('userId', '=', state.user.id).execute();
+  if ('user' in state)
+    await world.backend.db.deleteFrom('sessions').where('userId', '=', state.user.id).execute();
 }
 
 /** Each with how often it happens. */
@@ -111,7 +113,8 @@ export const STEPS: Record<string, [weight: number, step: Step]> = {
     3,
     inFamily((world, app, replica) => {
       const { lastAction } = app;
-      if (lastAction?.replica === replica) world.journal.record(app, replica, () => lastAction.committed.undo());
+      if (lastAction?.replica === replica)
+        world.journal.record(app, replica, () => lastAction.committed.undo());
     }),
   ],
   'decide on a setback': [4, inFamily(decideOnSetback)],
@@ -151,7 +154,10 @@ export const STEPS: Record<string, [weight: number, step: Step]> = {
       if (userId) app.attempt(({ family }) => family.updateMember(userId, { role: 'admin' }));
     }),
   ],
-  leaving: [0.5, inFamily((_, app, replica) => isFounder(replica) || app.attempt(({ family }) => family.leave()))],
+  leaving: [
+    0.5,
+    inFamily((_, app, replica) => isFounder(replica) || app.attempt(({ family }) => family.leave())),
+  ],
   backup: [1.5, backUp],
   restore: [1.8, restore],
 };

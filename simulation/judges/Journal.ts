@@ -52,7 +52,10 @@ export class Journal {
     this.recording = true;
     const saved = act();
     this.recording = false;
-    const changes = replica.status.getState().pending.slice(before).flatMap((action) => action.changes);
+    const changes = replica.status
+      .getState()
+      .pending.slice(before)
+      .flatMap((action) => action.changes);
     const entries = changes.map((change): Entry => ({ change, app, replica, answers: [] }));
     for (const entry of entries) {
       this.entries.set(entry.change.id, entry);
@@ -73,7 +76,11 @@ export class Journal {
   }
 
   recordWipe(phone: Phone, membershipId: string) {
-    this.world.check(this.ended.has(membershipId), 'only the end of a membership wipes a device', () => phone.name);
+    this.world.check(
+      this.ended.has(membershipId),
+      'only the end of a membership wipes a device',
+      () => phone.name,
+    );
     for (const entry of this.entriesOf(phone)) entry.wiped ||= entry.replica.membershipId === membershipId;
   }
 
@@ -82,6 +89,7 @@ export class Journal {
     app.client.state.subscribe(() => {
       const { replica } = app;
       if (replica === watched) return;
+      if (app.state.phase === 'signedOut') return;
       if (watched && app.state.phase === 'noFamily') this.recordWipe(app.phone, watched.membershipId);
       watched = replica;
       if (!replica) return;
@@ -91,7 +99,8 @@ export class Journal {
     app.client.onNotice((notice) => {
       this.world.note(`notice: ${notice.kind}`, () => app.name);
       if (notice.kind !== 'setbacks') return;
-      for (const { change } of notice.setbacks) if (!this.entries.has(change.id)) this.refusedRows.add(change.rowId);
+      for (const { change } of notice.setbacks)
+        if (!this.entries.has(change.id)) this.refusedRows.add(change.rowId);
     });
   }
 

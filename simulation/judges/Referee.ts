@@ -55,7 +55,12 @@ export class Referee {
   judge(familyId: string, change: Change, result: ChangeResult): number | undefined {
     const row = this.rows.get(change.rowId);
     const { status, next } = this.decide(familyId, change, row);
-    this.world.check(result.status === status, 'the later change wins', () => ({ change, row, status, result }));
+    this.world.check(result.status === status, 'the later change wins', () => ({
+      change,
+      row,
+      status,
+      result,
+    }));
     if (result.status === 'rejected') return undefined;
     if (status === 'applied') this.applied.add(change.id!);
     if (next) this.rows.set(change.rowId, next);
@@ -105,7 +110,10 @@ export class Referee {
     if (table === 'expenses') fields.categoryId = parentId ?? fields.categoryId;
     const orphaned = table === 'expenses' && this.rows.get(fields.categoryId as string)!.deleted;
     if (table === 'budgetCategories' && deletes) this.deleteExpensesOf(rowId);
-    return { status: 'applied', next: { familyId, table, rowId, stamp, deleted: deletes || orphaned, fields } };
+    return {
+      status: 'applied',
+      next: { familyId, table, rowId, stamp, deleted: deletes || orphaned, fields },
+    };
   }
 
   private deleteExpensesOf(categoryId: string) {

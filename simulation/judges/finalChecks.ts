@@ -23,7 +23,10 @@ export function checkInStep(world: World, app: App, server: ServerState, promise
   const { state, replica, name } = app;
   const userId = 'user' in state ? state.user.id : undefined;
   const membership = server.memberships.find((other) => other.userId === userId && !other.removedAt);
-  world.check(userId && membership?.id === replica?.membershipId, promise, () => ({ name, phase: state.phase }));
+  world.check(userId && membership?.id === replica?.membershipId, promise, () => ({
+    name,
+    phase: state.phase,
+  }));
   const foreign = [...app.phone.disk.values.keys()].filter(
     (key) => key.startsWith('sync/of/') && !key.includes(`/${replica?.membershipId}/`),
   );
@@ -31,13 +34,24 @@ export function checkInStep(world: World, app: App, server: ServerState, promise
   if (!replica) return;
 
   const { pending, complete, storageFailed } = replica.status.getState();
-  world.check(complete && !storageFailed && pending.length === 0, promise, () => ({ name, complete, pending }));
+  world.check(complete && !storageFailed && pending.length === 0, promise, () => ({
+    name,
+    complete,
+    pending,
+  }));
   const ours = <Row extends PushedRow | Membership>(rows: Row[]) =>
     rows.filter((row) => row.familyId === replica.familyId);
-  for (const { table, rows } of [...server.tables, { table: 'memberships' as const, rows: server.memberships }]) {
+  for (const { table, rows } of [
+    ...server.tables,
+    { table: 'memberships' as const, rows: server.memberships },
+  ]) {
     for (const row of ours<PushedRow | Membership>(rows)) {
       const shown = replica.rows.get(table, row.id);
-      world.check(isDeepStrictEqual(withoutStamp(shown), withoutStamp(row)), promise, () => ({ name, row, shown }));
+      world.check(isDeepStrictEqual(withoutStamp(shown), withoutStamp(row)), promise, () => ({
+        name,
+        row,
+        shown,
+      }));
     }
     const extra = replica.rows.all(table).filter(({ id }) => !rows.some((row) => row.id === id));
     world.check(extra.length === 0, promise, () => ({ name, extra }));
@@ -72,7 +86,11 @@ function checkEntry(world: World, entry: Entry, isLastOfRow: boolean) {
   const row = referee.row(change.rowId);
   const goneForGood = change.table === 'budgetCategories' && row?.deleted;
   const forgottenDelete = change.op === 'delete' && !row;
-  world.check(goneForGood || forgottenDelete || (row && row.stamp >= written), 'a restore loses nothing', details);
+  world.check(
+    goneForGood || forgottenDelete || (row && row.stamp >= written),
+    'a restore loses nothing',
+    details,
+  );
 }
 
 /** Every change was applied once, lost to a later one, or is shown as rejected, unless it went with a wipe. */

@@ -17,7 +17,9 @@ async function checkPush(world: World, app: App, request: WireRequest, { results
 
   const { replica } = app;
   if (app.alive && replica?.membershipId === sender.id) {
-    const revived = memberships.filter(({ id, removedAt }) => !removedAt && replica.rows.get('memberships', id)?.removedAt);
+    const revived = memberships.filter(
+      ({ id, removedAt }) => !removedAt && replica.rows.get('memberships', id)?.removedAt,
+    );
     world.check(revived.length === 0, 'nothing is sent where someone removed could read it', () => revived);
   }
 
@@ -35,11 +37,15 @@ export async function watchExchange(
   request: WireRequest,
   { status, body }: { status: number; body: string },
 ) {
-  world.note('request', () => `${app.name} ${request.method} ${request.path} ${request.query.since ?? ''} ${status}`);
+  world.note(
+    'request',
+    () => `${app.name} ${request.method} ${request.path} ${request.query.since ?? ''} ${status}`,
+  );
   world.check(status < 500 && status !== 400, 'the server understands the engine', () => ({ request, body }));
   if (status === 401) world.note('token refused');
   if (request.method === 'DELETE') {
-    for (const { id, removedAt } of await world.backend.memberships()) if (removedAt) world.journal.ended.add(id);
+    for (const { id, removedAt } of await world.backend.memberships())
+      if (removedAt) world.journal.ended.add(id);
   }
   if (status !== 200) return;
   if (request.path === '/sync/pull') checkPull(world, JSON.parse(body));

@@ -1,4 +1,10 @@
-import { createClient, RequestError, type Client, type Committed, type Replica } from '@family-organizer/sync';
+import {
+  createClient,
+  RequestError,
+  type Client,
+  type Committed,
+  type Replica,
+} from '@family-organizer/sync';
 
 import { Link } from './Link';
 import type { Phone } from './Phone';
@@ -43,7 +49,11 @@ export class App {
   /** Starts something that a user would wait for. It may fail, but only in the ways that screens are ready for. */
   attempt(call: (client: Client) => Promise<unknown>) {
     call(this.client).catch((error: unknown) => {
-      this.world.check(error instanceof RequestError, 'calls fail in known ways', () => (error as Error).stack);
+      this.world.check(
+        error instanceof RequestError,
+        'calls fail in known ways',
+        () => (error as Error).stack,
+      );
     });
   }
 

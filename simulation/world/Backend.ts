@@ -1,9 +1,10 @@
 import { restoreSnapshot, startTestApp, takeSnapshot, type TestApp } from '@family-organizer/backend/testing';
 import type { Membership, PushedRow, PushedTable } from '@family-organizer/household';
 import type { WireRequest } from '@family-organizer/sync/testing';
+import { sql } from 'kysely';
 
 import { toMembership, toPushedRow } from '../../backend/src/db/records';
-import type { StoredRow } from '../../backend/src/db/schema';
+import type { StoredRow, Tables } from '../../backend/src/db/schema';
 
 export type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>;
 
@@ -12,16 +13,27 @@ const TOKEN_SECONDS = '25';
 
 /** The real server on SQLite in memory. Starting it takes longer than a run, so runs share one. */
 export class Backend {
+  /** Every push is checked against them, and only family calls and restores change them. */
+  private knownMemberships: Membership[] | null = null;
+
   private constructor(
     private readonly server: TestApp,
     private readonly time: { now(): number },
-    private readonly empty: Snapshot,
+    private readonly tables: (keyof Tables)[],
   ) {}
 
   static async start(): Promise<Backend> {
     const time = { now: () => 0 };
-    const server = await startTestApp({ env: { ACCESS_TOKEN_SECONDS: TOKEN_SECONDS }, now: () => time.now() });
-    return new Backend(server, time, await takeSnapshot(server.context));
+    const server = await startTestApp({
+      env: { ACCESS_TOKEN_SECONDS: TOKEN_SECONDS },
+      now: () => time.now(),
+    });
+    const names = (await server.context.db.introspection.getTables()).map(({ name }) => name as keyof Tables);
+    return new Backend(
+      server,
+      time,
+      names.filter((name) => name !== 'instance' && name !== 'schemaVersion'),
+    );
   }
 
   get events() {
@@ -35,19 +47,27 @@ export class Backend {
   /** Empties the database and goes over to a run's clock. */
   async reset(now: () => number) {
     this.events.removeAllListeners();
-    this.time.now = () => 0;
-    await this.restore(this.empty);
     this.time.now = now;
+    this.knownMemberships = null;
+    await this.db.transaction().execute(async (db) => {
+      await sql`pragma defer_foreign_keys = on`.execute(db);
+      for (const table of this.tables) await db.deleteFrom(table).execute();
+      await db.updateTable('instance').set({ restoredAt: null }).execute();
+    });
   }
 
   async answer({ method, path, query, headers, body }: WireRequest) {
+    if (path.startsWith('/families')) this.knownMemberships = null;
     const answer = await this.server.app.inject({ method: method as 'GET', url: path, query, headers, body });
     return { status: answer.statusCode, body: answer.body };
   }
 
   backUp = () => takeSnapshot(this.server.context);
 
-  restore = (snapshot: Snapshot) => restoreSnapshot(this.server.context, snapshot);
+  restore(snapshot: Snapshot) {
+    this.knownMemberships = null;
+    return restoreSnapshot(this.server.context, snapshot);
+  }
 
   close = () => this.server.close();
 
@@ -58,7 +78,9 @@ export class Backend {
   }
 
   async memberships(): Promise<Membership[]> {
-    return (await this.db.selectFrom('memberships').selectAll().execute()).map(toMembership);
+    return (this.knownMemberships ??= (await this.db.selectFrom('memberships').selectAll().execute()).map(
+      toMembership,
+    ));
   }
 
   async inviteCode(familyId: string): Promise<string | undefined> {

@@ -47,7 +47,8 @@ export class Link implements Transport {
     if (!app.alive || !app.phone.online) throw new Error('No signal');
     const fault = random.chance(world.hostility) ? random.weighted(FAULTS) : undefined;
     const delay = (slow: boolean) => random.between(1, slow ? LONGEST_DELAY_MS : 60);
-    const lose = () => (random.chance(0.7) ? Promise.reject(new Error('Reset')) : new Promise<never>(() => {}));
+    const lose = () =>
+      random.chance(0.7) ? Promise.reject(new Error('Reset')) : new Promise<never>(() => {});
     if (fault) world.note(fault, () => `${app.name} ${request.path}`);
 
     if (fault === 'request lost') return lose();

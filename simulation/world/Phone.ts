@@ -35,7 +35,9 @@ export class Phone {
 
   start() {
     while (this.apps.length < this.tabs) {
-      this.apps.push(new App(this.world, this, this.tabs > 1 ? `${this.name}${this.apps.length + 1}` : this.name));
+      this.apps.push(
+        new App(this.world, this, this.tabs > 1 ? `${this.name}${this.apps.length + 1}` : this.name),
+      );
     }
   }
 

@@ -11,7 +11,9 @@ export class Random {
   /** From 0 up to, but not including, 1. */
   next(): number {
     if (this.used === this.bytes.length) {
-      this.bytes = createHash('shake128', { outputLength: 4096 }).update(`${this.seed}/${this.blocks++}`).digest();
+      this.bytes = createHash('shake128', { outputLength: 4096 })
+        .update(`${this.seed}/${this.blocks++}`)
+        .digest();
       this.used = 0;
     }
     return this.bytes.readUInt32LE((this.used += 4) - 4) / 2 ** 32;

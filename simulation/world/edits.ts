@@ -1,10 +1,25 @@
-import { deleteRow, deriveId, type Edit, type Membership, type PushedTable } from '@family-organizer/household';
+import {
+  deleteRow,
+  deriveId,
+  type Edit,
+  type Membership,
+  type PushedTable,
+} from '@family-organizer/household';
 import type { Replica } from '@family-organizer/sync';
 
 import type { World } from './World';
 
 /** The fields that only members write: no repair or default touches them, so their last value is knowable. */
-export const PLAIN_FIELDS = ['name', 'title', 'note', 'quantity', 'bought', 'status', 'amountMinor', 'timesBought'];
+export const PLAIN_FIELDS = [
+  'name',
+  'title',
+  'note',
+  'quantity',
+  'bought',
+  'status',
+  'amountMinor',
+  'timesBought',
+];
 
 const TABLE_WEIGHTS: Record<PushedTable, number> = {
   shoppingLists: 3,
@@ -66,15 +81,26 @@ export function inventEdits(world: World, replica: Replica): Edit[] {
   function update(table: PushedTable, rowId: string): Edit[] {
     const choices: object[] = {
       shoppingLists: [{ name: text() }],
-      listItems: [{ bought: true }, { bought: random.chance(0.3) }, { note: text() }, { quantity: amountMinor }],
+      listItems: [
+        { bought: true },
+        { bought: random.chance(0.3) },
+        { note: text() },
+        { quantity: amountMinor },
+      ],
       products: [{ timesBought: amountMinor }],
-      tasks: [{ status: random.pick(['todo', 'in_progress', 'done']) }, { assigneeId: someone() }, { title: text() }],
+      tasks: [
+        { status: random.pick(['todo', 'in_progress', 'done']) },
+        { assigneeId: someone() },
+        { title: text() },
+      ],
       budgetCategories: [{ name: text() }],
       bills: [{ amountMinor }, { categoryId: some('budgetCategories') ?? null }],
       billPayments: [{ amountMinor }],
       expenses: [{ amountMinor }, { note: text() }],
     }[table];
-    return [{ table, rowId, op: 'upsert', payload: { ...random.pick(choices) }, quiet: table === 'products' }];
+    return [
+      { table, rowId, op: 'upsert', payload: { ...random.pick(choices) }, quiet: table === 'products' },
+    ];
   }
 
   return Array.from({ length: random.chance(0.8) ? 1 : random.between(2, 5) }).flatMap(() => {

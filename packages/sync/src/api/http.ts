@@ -6,6 +6,7 @@ import type { Clock, Transport } from '../types/platform';
 import { withDeadline } from './withDeadline';
 
 export interface Credentials {
+  /** Empty once the session has ended. */
   accessToken(): string;
   /** Resolves once there is a newer token than the one refused. */
   renew(refused: string): Promise<void>;
@@ -31,7 +32,9 @@ function authorize(client: AxiosInstance, credentials: Credentials) {
   const repeater = client.create({});
   for (const instance of [client, repeater]) {
     instance.interceptors.request.use((config) => {
-      config.headers.Authorization = `Bearer ${credentials.accessToken()}`;
+      const token = credentials.accessToken();
+      if (!token) throw new RequestError('invalid_token', 401);
+      config.headers.Authorization = `Bearer ${token}`;
       return config;
     }, null);
   }

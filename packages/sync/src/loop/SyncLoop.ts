@@ -22,6 +22,7 @@ const WIFI_LOGIN_REQUIRED = 511;
 function connectionAfter(error: unknown): Connection {
   if (!(error instanceof RequestError)) return 'serverError';
   const { code, status } = error;
+  if (code === 'invalid_token') return 'connecting';
   if (code === 'app_outdated') return 'appOutdated';
   if (code === 'unknown_membership') return 'unknownMembership';
   if (code !== 'unreachable' && code !== 'not_the_api') return 'serverError';

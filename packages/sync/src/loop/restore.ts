@@ -28,13 +28,14 @@ function isNewer(row: HeldRow, theirs: HeldRow | undefined): boolean {
   return row.syncedAt > theirs.syncedAt || (row.deletedAt !== null && theirs.deletedAt === null);
 }
 
-/** Whole rows and tombstones at their old stamps, parents first. */
-function missingChanges(held: ServerCopy, restored: ServerCopy, newId: () => string): PendingChange[] {
+/** Whole rows and tombstones at their old stamps, parents first. A row is offered once. */
+function missingChanges(held: ServerCopy, restored: ServerCopy, offered: Set<HeldRow>, newId: () => string) {
   return PUSHED_TABLES.flatMap((table) => {
     const fields = [...Object.keys(describeTable(table).fields.shape), 'createdBy', 'createdAt'];
     return ([...held.tables[table].values()] as HeldRow[]).flatMap((row): PendingChange[] => {
       const theirs = restored.tables[table].get(row.id) as HeldRow | undefined;
-      if (!isNewer(row, theirs)) return [];
+      if (offered.has(row) || !isNewer(row, theirs)) return [];
+      offered.add(row);
       const payload = Object.fromEntries(fields.map((field) => [field, fieldsOf(row)[field]]));
       const op = row.deletedAt ? 'delete' : 'upsert';
       return [{ id: newId(), table, rowId: row.id, op, payload, updatedAt: row.updatedAt, creates: !theirs }];
@@ -48,7 +49,9 @@ function missingChanges(held: ServerCopy, restored: ServerCopy, newId: () => str
  */
 export async function giveBack(line: Line, held: ServerCopy, restored: ServerCopy, newId: () => string) {
   const refused: Setback[] = [];
-  for (let rest = missingChanges(held, restored, newId); rest.length > 0;) {
+  const offered = new Set<HeldRow>();
+  let rest = missingChanges(held, restored, offered, newId);
+  while (rest.length > 0) {
     const batch = firstBatch(rest);
     await sendBatch(line, restored.epoch!, batch, (changes, { results }) => {
       restored.merge({ rows: rowsInResults(changes, results), spans: [] });
@@ -59,7 +62,9 @@ export async function giveBack(line: Line, held: ServerCopy, restored: ServerCop
         }
       });
     });
-    rest = rest.slice(batch.length);
+    // Another tab may have added to the copy meanwhile.
+    rest =
+      batch.length < rest.length ? rest.slice(batch.length) : missingChanges(held, restored, offered, newId);
   }
   restored.merge({ rows: {}, spans: [], ended: held.endedMemberships() });
   return refused;

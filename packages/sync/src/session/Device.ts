@@ -36,7 +36,7 @@ export class Device {
   }
 
   requireUser(): SignedIn {
-    if (!this.signedIn) throw new RequestError('invalid_token', 401);
+    if (!this.signedIn || !this.sessions.current.tokens) throw new RequestError('invalid_token', 401);
     return this.signedIn;
   }
 
@@ -57,7 +57,6 @@ export class Device {
   signIn(serverUrl: string, { user, ...tokens }: SessionAnswer, isNewAccount: boolean): Promise<void> {
     return this.inTurn(async () => {
       const before = this.sessions.current;
-      await this.close();
       await this.sessions.save({ serverUrl, user, tokens });
       try {
         await this.follow(!isNewAccount);
@@ -123,7 +122,8 @@ export class Device {
   private async follow(findFamily = false) {
     const { serverUrl, user, tokens } = this.sessions.current;
     const open = this.signedIn?.account.scope;
-    if (!tokens || open !== scopeOf(this.sessions.current)) {
+    // An expired session stays open behind Sign in, since it may hold changes that full storage has refused.
+    if (open !== scopeOf(this.sessions.current)) {
       await this.close();
       // Another tab signed out, and this one may have written since it cleared the device.
       if (open && !user) await erase(this.context.storage, open);
@@ -135,6 +135,9 @@ export class Device {
       this.signedIn = signedIn;
       if (this.stopped) await signedIn.stop();
       signedIn.start(this.foreground);
+    } else if (tokens && this.state.getState().phase === 'signedOut') {
+      if (findFamily) await this.signedIn?.findFamily();
+      this.signedIn?.networkChanged();
     }
     this.publish();
   }
@@ -177,8 +180,8 @@ export class Device {
   }
 
   private currentState(): ClientState {
-    const { serverUrl, user } = this.sessions.current;
-    if (!serverUrl || !user || this.signedIn?.account.userId !== user.id) {
+    const { serverUrl, user, tokens } = this.sessions.current;
+    if (!serverUrl || !user || !tokens || this.signedIn?.account.userId !== user.id) {
       return { phase: 'signedOut', serverUrl, expired: user };
     }
     const replica = this.signedIn.family?.replica;

@@ -71,10 +71,12 @@ export class ReplicaStore {
   /** What other tabs have stored and removed. */
   async news(epoch: () => string | null) {
     const { found, gone } = await this.shelf.scan();
+    const { deliveries, missedRows } = this.log.absorb(ofKind(found, 'rows'), gone, epoch());
     return {
       ...queueIn(found),
-      deliveries: this.log.absorb(ofKind(found, 'rows'), gone, epoch()),
-      goneActions: idsOfKind(gone, 'action'),
+      deliveries,
+      // An action whose outcome this tab has not seen stays on its screen. Sending it again does no harm.
+      goneActions: missedRows ? [] : idsOfKind(gone, 'action'),
       goneSetbacks: idsOfKind(gone, 'setback'),
     };
   }

@@ -29,6 +29,8 @@ export class RowLog {
   private readonly entries = new Map<string, Entry>();
   /** Records that count for nothing and wait to be removed. */
   private readonly void = new Set<string>();
+  /** The epoch of each record that a tab on the other side of a restore has written. */
+  private readonly foreign = new Map<string, string>();
 
   constructor(
     private readonly shelf: Shelf,
@@ -47,12 +49,18 @@ export class RowLog {
     return copy;
   }
 
-  /** Takes in another tab's work. A tab that is in another epoch is left to itself. */
-  absorb(found: readonly FoundRecord[], gone: readonly string[], epoch: string | null): Delivery[] {
-    for (const name of gone) this.entries.delete(name);
-    return found
-      .map(decodeRows)
-      .flatMap((record) => (record.whole && record.epoch === epoch ? this.track(record) : []));
+  /** Takes in the work of other tabs, except for rows of another epoch, which cannot be compared. */
+  absorb(found: readonly FoundRecord[], gone: readonly string[], epoch: string | null) {
+    for (const name of gone) {
+      this.entries.delete(name);
+      this.foreign.delete(name);
+    }
+    const deliveries = found.map(decodeRows).flatMap((record) => {
+      if (record.epoch === epoch) return record.whole ? this.track(record) : [];
+      if (record.epoch) this.foreign.set(record.name, record.epoch);
+      return [];
+    });
+    return { deliveries, missedRows: [...this.foreign.values()].some((other) => other !== epoch) };
   }
 
   /** The name is chosen once, so that a write that is tried again leaves nothing behind. */
