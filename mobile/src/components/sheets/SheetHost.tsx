@@ -32,13 +32,6 @@ export function SheetHost() {
         style={[styles.stage, { paddingTop: insets.top + space.xxl }]}
         bottomInset={insets.bottom}
       >
-        <Pressable
-          aria-hidden
-          focusable={false}
-          tabIndex={-1}
-          onPress={dismiss}
-          style={StyleSheet.absoluteFill}
-        />
         {stack.map((sheet) => (
           <View
             key={sheet.key}
@@ -48,6 +41,8 @@ export function SheetHost() {
             <SheetContext value={sheet}>{sheet.content}</SheetContext>
           </View>
         ))}
+        {/* Last, because a browser gives the focus to the first thing that can take it. */}
+        <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={dismiss} style={styles.backdrop} />
       </AboveKeyboard>
       <ToastHost position="top" />
     </Modal>
@@ -56,6 +51,7 @@ export function SheetHost() {
 
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
-  slot: { width: '100%', maxWidth: size.column, flexShrink: 1 },
+  slot: { width: '100%', maxWidth: size.column, flexShrink: 1, zIndex: 1 },
+  backdrop: { ...StyleSheet.absoluteFill },
   covered: { display: 'none' },
 }));
