@@ -1,10 +1,10 @@
-FROM node:22-bookworm AS build
+FROM node:24-bookworm AS build
 WORKDIR /source
 COPY . .
 RUN npm pack --pack-destination /tmp \
   && npm install --global --prefix /opt/app --allow-scripts=better-sqlite3 /tmp/family-organizer-*.tgz
 
-FROM node:22-bookworm-slim
+FROM node:24-bookworm-slim
 COPY --from=build /opt/app /opt/app
 ENV PATH=/opt/app/bin:$PATH NODE_ENV=production DATA_DIR=/data
 RUN install --directory --owner=node --group=node --mode=700 /data

@@ -10,6 +10,9 @@ services:
       - path: .env
         required: false
     environment:
+      PUBLIC_URL: https://${DOMAIN}
+      # On the internet, only the first family signs up without an invitation.
+      SIGNUP: ${SIGNUP:-invite}
       # No port is published, so every request comes through Caddy.
       TRUST_PROXY: 'true'
     volumes:

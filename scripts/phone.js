@@ -1,18 +1,18 @@
-import { main, run, runExpo, StepFailed } from './lib/commands.js';
+import { main, run, runExpo } from './lib/commands.js';
 import { SERVER_FILE } from './lib/serverBuild.js';
 import { allowTypeScript, setUp } from './lib/setUp.js';
 
 await main(async () => {
   await setUp({ web: false });
   await allowTypeScript();
-  const { lanAddress } = await import('../backend/src/addresses');
+  const { addressesOf } = await import('../backend/src/addresses');
+  const { readSettings } = await import('../backend/src/settings');
 
-  const { PUBLIC_URL, PORT, HOST } = process.env;
-  const host = HOST && HOST !== '0.0.0.0' && HOST !== '::' ? HOST : lanAddress();
-  if (!PUBLIC_URL && !host) throw new StepFailed("Join the phone's network, or set PUBLIC_URL.");
-  const url = PUBLIC_URL || `http://${host}:${PORT || 3000}`;
+  const settings = readSettings(process.env);
+  const { local, lan } = addressesOf(settings, settings.PORT);
+  const url = settings.PUBLIC_URL ?? lan ?? local;
 
-  const isRunning = await fetch(`${url}/health`, { signal: AbortSignal.timeout(3000) }).then(
+  const isRunning = await fetch(`${local}/health`, { signal: AbortSignal.timeout(3000) }).then(
     Boolean,
     () => false,
   );
