@@ -47,6 +47,12 @@ export async function watchExchange(
     for (const { id, removedAt } of await world.backend.memberships())
       if (removedAt) world.journal.ended.add(id);
   }
+  // From here on the device may begin to wipe itself, and a crash can hide that it did.
+  const { replica } = app;
+  const left = status === 204 && request.path.endsWith(`/members/${replica?.userId}`);
+  const toldRemoved = request.query.membershipId && status === 200 && body.includes('"removed":true');
+  if (replica && left) world.journal.recordWipe(app.phone, replica.membershipId);
+  if (toldRemoved) world.journal.recordWipe(app.phone, request.query.membershipId!);
   if (status !== 200) return;
   if (request.path === '/sync/pull') checkPull(world, JSON.parse(body));
   if (request.path === '/sync/push') await checkPush(world, app, request, JSON.parse(body));

@@ -76,7 +76,7 @@ export class Device {
       await this.close();
       if (scope) await erase(this.context.storage, scope);
       await this.sessions.save({ serverUrl: session.serverUrl, user: null, tokens: null });
-      if (scope) this.context.tellTabs({ about: 'erased', scope });
+
       this.publish();
       return session;
     });

@@ -44,6 +44,21 @@ describe('a session', () => {
     expect(namesOn(ana, listId)).toEqual(['Milk', 'Eggs']);
   });
 
+  it('that the server ended keeps even the changes that full storage has refused', async () => {
+    const { ana, ben, listId, server, clock } = await startShopping();
+    ben.storage.full = true;
+    server.accounts.endSessions(ben.user.id);
+    addItems(ben, listId, ['Eggs']);
+    await clock.advance();
+    const requests = ben.network.requests.length;
+    await clock.advance(60_000);
+    expect([phaseOf(ben), ben.network.requests.length]).toEqual(['signedOut', requests]);
+
+    await signIn(ben, 'ben');
+    await clock.advance();
+    expect(namesOn(ana, listId)).toEqual(['Milk', 'Eggs']);
+  });
+
   it('ends with no connection too, and leaves only the address behind', async () => {
     const { ben, milk } = await startShopping();
     ben.network.offline = true;

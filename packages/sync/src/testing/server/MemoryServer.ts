@@ -63,8 +63,8 @@ export class MemoryServer implements Transport {
     return instantAt(this.clock.now());
   }
 
-  addFamily(): MemoryFamily {
-    const family = new MemoryFamily(this.newId(), this.clock.now, (own) => this.lookups(own));
+  addFamily(id = this.newId()): MemoryFamily {
+    const family = new MemoryFamily(id, this.clock.now, (own) => this.lookups(own));
     this.families.set(family.id, family);
     return family;
   }

@@ -1,0 +1,98 @@
+import { restoreSnapshot, startTestApp, takeSnapshot } from '@family-organizer/backend/testing';
+import { deleteRow } from '@family-organizer/household';
+import { expect, it, onTestFinished } from 'vitest';
+
+import { addItems, addList, codeOf, editItem, itemOn, namesOn, phaseOf, statusOf } from '../../test/support';
+import { adapterFor, ManualClock, TestPhone } from '../testing';
+
+/** Ana (the admin), Ben and Cleo on the real server, with no nudges, so that each syncs only when told to. */
+async function backedUpFamily() {
+  const clock = new ManualClock();
+  const { app, context, close } = await startTestApp({ now: clock.now });
+  onTestFinished(async () => {
+    for (const phone of phones) await phone.client.account.signOut();
+    await close();
+  });
+  const transport = {
+    adapter: adapterFor(async ({ path, ...request }) => {
+      const { statusCode, body } = await app.inject({ ...request, url: path });
+      return { status: statusCode, body };
+    }),
+    listen: () => ({ reopen() {}, close() {} }),
+  };
+  const phones: TestPhone[] = [];
+  async function member(name: string) {
+    const phone = await new TestPhone(transport, clock).signUp(name);
+    const { family } = phone.client;
+    await (phones[0] ? family.join(codeOf(phones[0])) : family.create({ name: 'Casa', currency: 'EUR' }));
+    phones.push(phone);
+    return phone;
+  }
+  async function sync(...some: TestPhone[]) {
+    for (const phone of some) await phone.replica.syncNow();
+    await clock.advance(100);
+  }
+
+  const [ana, ben, cleo] = [await member('Ana'), await member('Ben'), await member('Cleo')];
+  const listId = addList(ana);
+  const [milk, rice] = addItems(ana, listId, ['Milk', 'Rice']) as [string, string];
+  await sync(ana, ben, cleo);
+  const backup = await takeSnapshot(context);
+  return { ana, ben, cleo, listId, milk, rice, sync, restore: () => restoreSnapshot(context, backup) };
+}
+
+it('gives back what was written after the backup, then the queue, with no flicker', async () => {
+  const { ana, ben, cleo, listId, milk, rice, sync, restore } = await backedUpFamily();
+  const hardware = addList(ana, 'Hardware');
+  const [nails] = addItems(ana, hardware, ['Nails']);
+  editItem(ana, milk, { bought: true });
+  ana.replica.commit([deleteRow('listItems', rice)]);
+  await sync(ana, ben);
+  await restore();
+
+  const frames = new Set<string>();
+  ben.replica.rows.subscribe(() => frames.add([namesOn(ben, listId), namesOn(ben, hardware)].join(' ')));
+  editItem(ben, nails!, { quantity: 50 });
+  await sync(ben, cleo);
+  expect([...frames]).toEqual(['Milk Nails']);
+  expect(statusOf(ben)).toMatchObject({ connection: 'online', pending: [], setbacks: [] });
+  expect(namesOn(cleo, listId)).toEqual(['Milk']);
+  expect(itemOn(cleo, milk)).toMatchObject({ bought: true, boughtBy: ana.user.id });
+  expect(itemOn(cleo, nails!)).toMatchObject({ quantity: 50, createdBy: ana.user.id });
+});
+
+it('sends nothing while a removed member is back, until an admin repeats the removal', async () => {
+  const { ana, ben, cleo, listId, sync, restore } = await backedUpFamily();
+  await ana.client.family.removeMember(cleo.user.id);
+  addItems(ben, listId, ['Locks']);
+  await sync(ben);
+  await restore();
+
+  addItems(ben, listId, ['Keys']);
+  await sync(ben);
+  await ben.restart();
+  await sync(ben, cleo);
+  expect(statusOf(ben)).toMatchObject({ connection: 'awaitingAdmin', revivedUserIds: [cleo.user.id] });
+  expect(namesOn(cleo, listId)).toEqual(['Milk', 'Rice']);
+
+  await sync(ana, ben, ana, cleo);
+  expect(statusOf(ben)).toMatchObject({ connection: 'online', revivedUserIds: [] });
+  expect([namesOn(ana, listId), phaseOf(cleo)]).toEqual([['Milk', 'Rice', 'Locks', 'Keys'], 'noFamily']);
+});
+
+it('keeps a copy that the server does not know readable until the user starts again', async () => {
+  const { ben, listId, sync, restore } = await backedUpFamily();
+  await ben.client.family.leave();
+  await ben.client.family.create({ name: 'Flat', currency: 'GBP' });
+  const flatList = addList(ben);
+  addItems(ben, flatList, ['Tea']);
+  await sync(ben);
+  await restore();
+
+  await sync(ben);
+  await ben.restart();
+  await sync(ben);
+  expect([statusOf(ben).connection, namesOn(ben, flatList)]).toEqual(['unknownMembership', ['Tea']]);
+  await ben.client.family.startAgain();
+  expect([namesOn(ben, flatList), namesOn(ben, listId)]).toEqual([[], ['Milk', 'Rice']]);
+});

@@ -1,0 +1,51 @@
+import { TABLE_NAMES } from '@family-organizer/household';
+import { expect, it } from 'vitest';
+
+// Written by release 1.0.0. Never edit it: a new format gets a fixture of its own beside this one.
+import fixture from '../../test/store-format-1.json';
+import { addItems, namesOn, statusOf } from '../../test/support';
+import { ManualClock, MemoryServer, MemoryStorage, PASSWORD, SERVER_URL, TestPhone } from '../testing';
+
+/** A server of today with the data that the fixture's server had. */
+function upgradedServer(clock: ManualClock) {
+  const server = new MemoryServer(clock);
+  const family = server.addFamily(fixture.server.families[0].id);
+  for (const [table, rows] of Object.entries(fixture.server))
+    for (const row of rows) family.write(table, row);
+  for (const user of fixture.server.users)
+    server.accounts.byId.set(user.id, { user, password: PASSWORD, apple: null });
+  return { server, family };
+}
+
+it('opens a store of format 1 with every row and pending change, and goes on saving', async () => {
+  const clock = new ManualClock(Date.parse('2027-02-01T09:00:00Z'));
+  const { server, family } = upgradedServer(clock);
+  const phone = new TestPhone(server, clock, new MemoryStorage(Object.entries(fixture.storage)));
+  const listId = fixture.server.shoppingLists[0].id;
+  phone.network.offline = true;
+  await phone.client.start();
+
+  expect(statusOf(phone)).toMatchObject({
+    complete: true,
+    pending: { length: 3 },
+    setbacks: [{ kind: 'lost' }],
+  });
+  expect(namesOn(phone, listId)).toEqual(['Milk', 'Bread', 'Eggs']);
+  for (const table of TABLE_NAMES.filter((name) => name !== 'listItems')) {
+    expect(phone.replica.rows.all(table), table).toMatchObject(fixture.server[table] ?? []);
+  }
+
+  addItems(phone, listId, ['Tea']);
+  phone.network.offline = false;
+  await clock.advance();
+  await phone.client.account.signIn(SERVER_URL, { email: 'ben@example.com', password: PASSWORD });
+  await phone.replica.syncNow();
+  expect(statusOf(phone)).toMatchObject({ connection: 'online', pending: [], setbacks: { length: 1 } });
+  expect(family.all('listItems').map(({ name, bought, deletedAt }) => [name, bought, !deletedAt])).toEqual([
+    ['Milk', true, true],
+    ['Bread', false, true],
+    ['Rice', false, false],
+    ['Eggs', false, true],
+    ['Tea', false, true],
+  ]);
+});
