@@ -15,6 +15,8 @@ export const LIMITS = {
   pastedLines: 500,
   pushBatch: 500,
   bodyBytes: 4 * 1024 * 1024,
+  /** JSON values in one request. The fullest batch has about 65,000. */
+  bodyValues: 100_000,
   membersPerFamily: 100,
   rowsPerFamily: 1_000_000,
 } as const;

@@ -1,4 +1,5 @@
 import type { Change } from '../api/sync';
+import { LIMITS } from '../limits';
 import { normalizeName } from '../names';
 import { describeTable, type Deed, type PushedRow, type PushedTable } from '../rows/tables';
 import { asRow, valuesOf, type Values } from './values';
@@ -81,7 +82,10 @@ export function applyChange(
   }
   if (!before) recordDeed(row, before, CREATION, payload, author.userId);
   if (description.deed) recordDeed(row, before, description.deed, payload, author.userId);
-  if (description.normalized && typeof row.name === 'string') row.normalizedName = normalizeName(row.name);
+  if (description.normalized && typeof row.name === 'string') {
+// The name is not validated yet, and normalizing can make an overlong one 18 times longer.
+row.normalizedName = normalizeName(row.name.trim().slice(0, 2 * LIMITS.name));
+}
   return before || !missingField(table, row) ? asRow(row) : undefined;
 }
 

@@ -29,7 +29,8 @@ const VISIBLE = /[^\s\u0085\u200b-\u200f\u2060]/;
 export const text = (max: number) =>
   z
     .string()
-    .max(max, rule('tooLong'))
+    // Later steps, such as normalizing, must not work on megabytes.
+    .max(max, { ...rule('tooLong'), abort: true })
     .refine((value) => !UNSTORABLE.test(value), rule('unreadableText'));
 
 export const label = (max: number) =>
