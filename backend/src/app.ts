@@ -6,6 +6,7 @@ import Fastify, { LogController, type FastifyInstance } from 'fastify';
 
 import type { Context } from './context';
 import { parseJsonBodies } from './http/bodies';
+import { endConnectionsWhenClosing } from './http/draining';
 import { answerError } from './http/errors';
 import { addLogHooks, loggerOptions } from './http/logging';
 import { serveWebApp } from './http/webApp';
@@ -29,6 +30,7 @@ export async function buildApp(context: Context, logStream?: Writable): Promise<
   app.setErrorHandler(answerError);
   addLogHooks(app, settings);
   parseJsonBodies(app);
+  endConnectionsWhenClosing(app);
 
   // Tokens travel in a header and never in a cookie, so no origin can act for a user by being allowed.
   await app.register(cors, {

@@ -15,10 +15,20 @@ function greeting(settings: Settings, port: number): string {
   ].join('\n');
 }
 
+/** Less than the ten seconds that Docker waits before it kills. */
+const CLOSING_MS = 8_000;
+
 export async function serveCommand(env: Environment): Promise<void> {
+  // A log that cannot be written, as on a full disk, loses those lines and must not end the server.
+  process.stdout.on('error', () => {});
   const server = await serve(env);
+  function close() {
+    // A phone that lost its signal in the middle of a request would be waited for without end. It sends it again.
+    setTimeout(() => process.exit(), CLOSING_MS).unref();
+    return server.close();
+  }
   // npm passes a terminal's Ctrl+C on, so the same signal can arrive twice.
   let closing: Promise<void> | undefined;
-  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= server.close()));
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= close()));
   console.log(greeting(server.context.settings, server.port));
 }

@@ -11,7 +11,8 @@ import type { Settings } from '../settings';
  */
 export const loggerOptions = (settings: Settings, stream?: Writable): FastifyServerOptions['logger'] => ({
   level: settings.LOG_LEVEL,
-  stream,
+  // The logger's own writer retries a full disk without end, and the server would hang with it.
+  stream: stream ?? process.stdout,
   serializers: {
     req: (request: FastifyRequest) => ({ method: request.method, route: request.routeOptions?.url }),
     err: (error) => ({
