@@ -10,7 +10,7 @@ import { codeOf, OperatorError } from '../errors';
 import type { Settings } from '../settings';
 import { toInstant } from '../time';
 import { writeAtomically } from './files';
-import { BadBackup, openBackup, toLines } from './format';
+import { openBackup, toLines } from './format';
 import { readSnapshot } from './snapshot';
 
 export interface BackupOptions {
@@ -50,7 +50,7 @@ async function refuseToReplaceOtherFiles(file: string): Promise<void> {
     statSync(file).isFile() &&
     (await openBackup(file).then(
       () => true,
-      (error) => error instanceof BadBackup && error.problem !== 'foreign',
+      () => false,
     ));
   if (!isBackup) throw new OperatorError(`${file} exists and is not a backup; choose another name.`);
 }

@@ -11,7 +11,7 @@ import type { Batch, Snapshot } from './snapshot';
 // Gzip's checksum finds damage. In every version the header starts with `kind` and holds `version`.
 
 const KIND = 'family-organizer-backup';
-const VERSION = 1;
+export const BACKUP_VERSION = 1;
 const OPENING = JSON.stringify({ kind: KIND }).slice(0, -1);
 /** Several times the longest batch that the limits on text allow. */
 const LINE_CHARACTERS = 16_000_000;
@@ -35,7 +35,7 @@ export type Backup = Snapshot & z.output<typeof headerSchema>;
 
 export async function* toLines({ batches, ...header }: Backup): AsyncGenerator<string> {
   const line = (value: object) => `${JSON.stringify(value)}\n`;
-  yield line({ kind: KIND, version: VERSION, ...header });
+  yield line({ kind: KIND, version: BACKUP_VERSION, ...header });
   let totalRows = 0;
   for await (const batch of batches) {
     totalRows += batch.rows.length;
@@ -52,10 +52,7 @@ const REFUSALS = {
 };
 
 export class BadBackup extends OperatorError {
-  constructor(
-    file: string,
-    readonly problem: keyof typeof REFUSALS,
-  ) {
+  constructor(file: string, problem: keyof typeof REFUSALS) {
     super(`${file} ${REFUSALS[problem]}.`);
   }
 }
@@ -66,7 +63,9 @@ function explain(file: string, error: unknown, recognised: boolean): Error {
   if (code === 'ENOENT') return new OperatorError(`There is no file ${file}.`);
   if (code === 'EISDIR') return new BadBackup(file, 'foreign');
   if (/^E[A-Z]+$/.test(code)) return new OperatorError(`Cannot read ${file} (${code}).`);
-  if (!recognised) return new BadBackup(file, 'foreign');
+  // In a short file, zlib meets the damage before it hands over the first line.
+  const brokenGzip = code === 'Z_DATA_ERROR' && (error as Error).message !== 'incorrect header check';
+  if (!recognised && !brokenGzip) return new BadBackup(file, 'foreign');
   return new BadBackup(file, code === 'Z_BUF_ERROR' ? 'short' : 'damaged');
 }
 
@@ -115,7 +114,7 @@ async function* readBatches(file: string): AsyncGenerator<Batch> {
 /** Reads only the header. Each pass over `batches` reads the file, and throws where it finds a fault. */
 export async function openBackup(file: string): Promise<Backup> {
   for await (const first of readLines(file)) {
-    if ((first as { version: number }).version > VERSION) throw new BadBackup(file, 'newer');
+    if ((first as { version: number }).version > BACKUP_VERSION) throw new BadBackup(file, 'newer');
     const header = headerSchema.safeParse(first).data;
     if (!header) throw new BadBackup(file, 'damaged');
     return { ...header, batches: { [Symbol.asyncIterator]: () => readBatches(file) } };

@@ -26,7 +26,8 @@ export function parseJsonBodies(app: FastifyInstance): void {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, body, done) => {
     if (body === '') done(null, undefined);
-    else if (hasTooManyValues(body)) done(new Refusal('too_large', `A request can hold ${LIMITS.bodyValues} values.`));
+    else if (hasTooManyValues(body))
+      done(new Refusal('too_large', `A request can hold ${LIMITS.bodyValues} values.`));
     else void parseJson(request, body, done);
   });
 }

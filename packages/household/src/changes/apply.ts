@@ -83,9 +83,9 @@ export function applyChange(
   if (!before) recordDeed(row, before, CREATION, payload, author.userId);
   if (description.deed) recordDeed(row, before, description.deed, payload, author.userId);
   if (description.normalized && typeof row.name === 'string') {
-// The name is not validated yet, and normalizing can make an overlong one 18 times longer.
-row.normalizedName = normalizeName(row.name.trim().slice(0, 2 * LIMITS.name));
-}
+    // The name is not validated yet, and normalizing can make an overlong one 18 times longer.
+    row.normalizedName = normalizeName(row.name.trim().slice(0, 2 * LIMITS.name));
+  }
   return before || !missingField(table, row) ? asRow(row) : undefined;
 }
 
