@@ -11,6 +11,7 @@ import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useRow } from '@/hooks/useRows';
+import { useShortName } from '@/hooks/useShortName';
 import { useToday } from '@/hooks/useToday';
 import { space } from '@/theme';
 
@@ -25,9 +26,9 @@ const TONES = { todo: 'neutral', in_progress: 'warning', done: 'good' } as const
 /** When a task is due and how it repeats, or who finished it and when. */
 export function TaskDetails({ task }: { task: Task }) {
   const today = useToday();
-  const finisher = useRow('users', task.completedBy);
+  const finisher = useShortName(task.completedBy);
   if (task.completedAt !== null) {
-    return <Text variant="caption">{finishInWords(task.completedAt, finisher?.displayName, today)}</Text>;
+    return <Text variant="caption">{finishInWords(task.completedAt, finisher, today)}</Text>;
   }
   const overdue = sectionOf(task, today) === 'overdue';
   const color = overdue ? 'bad' : 'quiet';

@@ -69,6 +69,19 @@ it('groups tasks by when they are due, counts mine on the tab and filters them',
   expect(screen.getByText('No tasks')).toBeOnTheScreen();
 });
 
+it('names who finished a task by first name, unless two people share it', async () => {
+  await renderApp({
+    members: ['Ana Silva', 'Ben Silva'],
+    children: ['Ben Junior'],
+    before({ add, ana, ben }) {
+      for (const phone of [ana, ben]) add('tasks', { title: 'Bins', status: 'done' }, phone);
+    },
+  });
+  await press('Tasks', 'tab');
+  expect(screen.getByText(/^Done by Ana ·/)).toBeOnTheScreen();
+  expect(screen.getByText(/^Done by Ben Silva ·/)).toBeOnTheScreen();
+});
+
 it('keeps a row in place while it is cycled, and undoes a completion with its next turn', async () => {
   const { ben, sync } = await openTasks(({ add }) =>
     add('tasks', { title: 'Cat', dueDate: today, repeat: DAILY }),

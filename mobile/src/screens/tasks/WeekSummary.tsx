@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import { useMembers } from '@/hooks/useMembers';
 import { useFromRows } from '@/hooks/useRows';
+import { useShortName } from '@/hooks/useShortName';
 import { useToday } from '@/hooks/useToday';
 import { toggleState } from '@/platform/toggleState';
 import { radius, size, space, themedStyles } from '@/theme';
@@ -28,6 +29,7 @@ const Tally = memo(function Tally({ user, chosen, onFilter }: TallyProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const today = useToday();
+  const name = useShortName(user.id);
   const count = useFromRows((rows) =>
     countFinishedThisWeek(rows.select(finishedTasksByMember, user.id), today),
   );
@@ -42,7 +44,7 @@ const Tally = memo(function Tally({ user, chosen, onFilter }: TallyProps) {
       <Avatar user={user} size={28} />
       <View style={styles.words}>
         <Text variant="label" numberOfLines={1}>
-          {user.displayName.split(/\s/)[0]}
+          {name}
         </Text>
         <Text variant="caption" color={color}>
           <Icon name="check" size={12} color={color} /> {count}

@@ -2,6 +2,7 @@ import { dayOf, type RepeatRule, type Task } from '@family-organizer/household';
 import type { ShownRows } from '@family-organizer/sync';
 import { t } from 'i18next';
 
+import { shortNameOf } from '@/hooks/useShortName';
 import { dayInWords, momentInWords } from '@/i18n/formats';
 
 export const repeatInWords = ({ unit, every }: RepeatRule) => t(`tasks.repeats.${unit}`, { count: every });
@@ -17,6 +18,6 @@ export function finishInWords(completedAt: string, name: string | undefined, tod
 /** "Fri 15 Jan, Mia" */
 export function turnInWords(turn: Pick<Task, 'dueDate' | 'assigneeId'>, rows: ShownRows): string {
   const day = dueInWords(turn.dueDate, dayOf(new Date()));
-  const name = turn.assigneeId && rows.get('users', turn.assigneeId)?.displayName;
+  const name = shortNameOf(rows, turn.assigneeId);
   return name ? t('tasks.turn', { day, name }) : day;
 }
