@@ -33,8 +33,8 @@ export const PLANTED_FAULTS: PlantedFault[] = [
   },
   {
     name: 'a phone gives nothing back to a restored server',
-    file: 'packages/sync/src/loop/restore.ts',
-    find: 'if (!theirs) return true;',
-    put: 'if (!theirs) return false;',
+    file: 'packages/sync/src/rows/acrossEpochs.ts',
+    find: 'if (!other) return true;',
+    put: 'if (!other) return false;',
   },
 ];

@@ -32,7 +32,6 @@ export class Journal {
   /** The memberships that have ended at some time, or that their user has given up. */
   readonly ended = new Set<string>();
   readonly families: string[] = [];
-  private recording = false;
 
   constructor(private readonly world: World) {}
 
@@ -49,9 +48,7 @@ export class Journal {
   record(app: App, replica: Replica, act: () => Promise<void> | void) {
     const { world } = this;
     const before = replica.status.getState().pending.length;
-    this.recording = true;
     const saved = act();
-    this.recording = false;
     const changes = replica.status
       .getState()
       .pending.slice(before)
@@ -61,7 +58,6 @@ export class Journal {
       this.entries.set(entry.change.id, entry);
       world.note('change made', () => `${app.name} ${JSON.stringify(entry.change)}`);
     }
-    this.checkScreen(app, replica);
     void saved?.then(() => {
       if (replica.status.getState().storageFailed || app.replica !== replica) return;
       for (const entry of entries) entry.savedAt = world.clock.now();
@@ -94,7 +90,8 @@ export class Journal {
       watched = replica;
       if (!replica) return;
       this.checkScreen(app, replica);
-      replica.rows.subscribe(() => this.checkScreen(app, replica));
+      // The status changes in the same step as the rows, but just after them.
+      replica.rows.subscribe(() => queueMicrotask(() => this.checkScreen(app, replica)));
     });
     app.client.onNotice((notice) => {
       this.world.note(`notice: ${notice.kind}`, () => app.name);
@@ -106,7 +103,7 @@ export class Journal {
 
   /** A user's last change to a row stays on screen, in every frame, until the server has something else to say. */
   private checkScreen(app: App, replica: Replica) {
-    if (this.recording || !app.alive) return;
+    if (!app.alive) return;
     const latest = new Map<string, Entry | null>();
     for (const entry of this.entriesOf(app.phone)) {
       const earlier = latest.get(entry.change.rowId);
@@ -122,6 +119,9 @@ export class Journal {
       const unchallenged =
         answers.length === 0 || (answers.every((a) => a.status === 'applied') && lastWrite);
       if (!known || !unchallenged || change.ifAbsent) continue;
+      const { setbacks } = replica.status.getState();
+      if (this.refusedRows.has(change.rowId) || setbacks.some((other) => other.change.rowId === change.rowId))
+        continue;
       const shown = replica.rows.get(change.table, change.rowId);
       // Its row may never have been made, or have gone for good with its category.
       if (!change.creates && (!shown || (shown.deletedAt && change.table === 'budgetCategories'))) continue;

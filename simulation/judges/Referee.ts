@@ -102,8 +102,9 @@ export class Referee {
     const parentId = parentField && !(row && deletes) ? (payload![parentField] as string) : undefined;
     const parent = this.rows.get(parentId ?? '');
     if (parent && parent.familyId !== familyId) return { status: 'rejected' };
-    // Only a new row's payload carries `createdAt`, and with it everything that a row needs.
-    const unusable = (!row && !payload?.createdAt) || (parentId && !parent && table !== 'bills');
+    // A new row's payload carries `createdAt`. A list or a task can also be made from its name alone.
+    const makesRow = payload?.createdAt || payload?.title || (table === 'shoppingLists' && payload?.name);
+    const unusable = (!row && !makesRow) || (parentId && !parent && table !== 'bills');
     if (unusable) return { status: deletes ? 'applied' : 'rejected' };
 
     const fields: Record<string, unknown> = { ...row?.fields, ...Object.fromEntries(given) };

@@ -74,15 +74,21 @@ function checkEntry(world: World, entry: Entry, isLastOfRow: boolean) {
   world.check(answers.length > 0, 'every saved change reaches the server', details);
 
   const rejected = answers.length > 0 && answers.every(({ status }) => status === 'rejected');
+  const shown = app.phone.apps.every(({ replica }) =>
+    replica?.status.getState().setbacks.some((setback) => setback.change.id === change.id),
+  );
+  const told = shown || change.quiet || journal.decided.has(change.id);
   const lost = answers.length > 0 && isLastOfRow && !change.ifAbsent && lostSomething(entry);
-  if ((rejected || lost) && !change.quiet && !journal.decided.has(change.id)) {
-    const shown = app.phone.apps.every(({ replica }) =>
-      replica?.status.getState().setbacks.some((setback) => setback.change.id === change.id),
-    );
-    world.check(shown, 'a change that did not take effect is shown', details);
-  }
+  world.check(told || !(rejected || lost), 'a change that did not take effect is shown', details);
 
-  if (written === undefined || entry.rowsDamaged || journal.refusedRows.has(change.rowId)) return;
+  if (
+    written === undefined ||
+    shown ||
+    journal.decided.has(change.id) ||
+    entry.rowsDamaged ||
+    journal.refusedRows.has(change.rowId)
+  )
+    return;
   const row = referee.row(change.rowId);
   const goneForGood = change.table === 'budgetCategories' && row?.deleted;
   const forgottenDelete = change.op === 'delete' && !row;

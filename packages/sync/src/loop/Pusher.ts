@@ -56,7 +56,9 @@ export class Pusher {
       });
     } catch (error) {
       if (!isRefusal(error) || error.status !== 403) throw error;
-      throw new Forbidden(() => ledger.settle(batch, allRejected(batch, error).results));
+      throw new Forbidden(() => {
+        if (ledger.copy === copy) ledger.settle(batch, allRejected(batch, error).results);
+      });
     }
   }
 }

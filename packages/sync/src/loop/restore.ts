@@ -1,14 +1,13 @@
-import { describeTable, PUSHED_TABLES, type Membership, type PushedRow } from '@family-organizer/household';
+import { describeTable, PUSHED_TABLES, type Membership } from '@family-organizer/household';
 
 import type { Member } from '../replica/createReplica';
 import { rowsInResults } from '../replica/Ledger';
+import { isNewer, type HeldRow } from '../rows/acrossEpochs';
 import type { ServerCopy } from '../rows/ServerCopy';
-import { fieldsOf, type ServerRow } from '../rows/tableMaps';
+import { fieldsOf } from '../rows/tableMaps';
 import type { PendingChange, Setback } from '../types/replica';
 import { firstBatch, sendBatch } from './batches';
 import type { Line } from './Line';
-
-type HeldRow = PushedRow & ServerRow;
 
 /** The people whom a restore has put back in the family although this device knew that they were gone. */
 export function revivedMembers(held: ServerCopy, restored: ServerCopy, { membershipId }: Member) {
@@ -20,12 +19,6 @@ export function revivedMembers(held: ServerCopy, restored: ServerCopy, { members
     userIds: held.endedMemberships().flatMap((id) => active(id)?.userId ?? []),
     mayRemove: active(membershipId)?.role === 'admin',
   };
-}
-
-function isNewer(row: HeldRow, theirs: HeldRow | undefined): boolean {
-  if (!theirs) return true;
-  if (row.updatedAt !== theirs.updatedAt) return row.updatedAt > theirs.updatedAt;
-  return row.syncedAt > theirs.syncedAt || (row.deletedAt !== null && theirs.deletedAt === null);
 }
 
 /** Whole rows and tombstones at their old stamps, parents first. A row is offered once. */

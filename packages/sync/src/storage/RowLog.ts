@@ -1,5 +1,5 @@
+import { combineEpochs } from '../rows/acrossEpochs';
 import { ServerCopy, type Delivery } from '../rows/ServerCopy';
-import { joinSpans, reachOf } from '../rows/spans';
 import { countRows, decodeRows, encodeRows, type RowRecord } from './rowRecords';
 import type { FoundRecord, Shelf } from './Shelf';
 
@@ -12,16 +12,6 @@ interface Entry {
   size: number;
   /** Kept for small records, so that they can be folded into one without reading them back. */
   deliveries?: Delivery[];
-}
-
-/** After a crash in the middle of a restore there are two. Either would heal; the fuller one shows more. */
-function leadingEpoch(records: readonly RowRecord[]): string | null {
-  const reach = (epoch: string) =>
-    reachOf(
-      joinSpans(records.flatMap((r) => (r.epoch === epoch ? r.deliveries.flatMap((d) => d.spans) : []))),
-    );
-  const epochs = [...new Set(records.flatMap((record) => record.epoch ?? []))];
-  return epochs.sort((a, b) => (reach(a) < reach(b) ? 1 : -1))[0] ?? null;
 }
 
 /** The server's rows in storage: a journal of deliveries, folded now and then. Call one write at a time. */
@@ -40,13 +30,17 @@ export class RowLog {
   load(found: readonly FoundRecord[]): ServerCopy {
     const records = found.map(decodeRows);
     const replaced = new Set(records.flatMap((record) => record.replaces));
-    const current = records.filter((record) => !replaced.has(record.name));
-    const copy = new ServerCopy(leadingEpoch(current));
+    const copies = new Map<string, ServerCopy>();
     for (const record of records) {
-      if (replaced.has(record.name) || record.epoch !== copy.epoch) this.void.add(record.name);
-      else for (const delivery of this.track(record)) copy.merge(delivery);
+      if (replaced.has(record.name) || !record.epoch) {
+        this.void.add(record.name);
+        continue;
+      }
+      const copy = copies.get(record.epoch) ?? new ServerCopy(record.epoch);
+      copies.set(record.epoch, copy);
+      for (const delivery of this.track(record)) copy.merge(delivery);
     }
-    return copy;
+    return combineEpochs([...copies.values()]) ?? new ServerCopy(null);
   }
 
   /** Takes in the work of other tabs, except for rows of another epoch, which cannot be compared. */
