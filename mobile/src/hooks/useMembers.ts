@@ -10,7 +10,7 @@ export interface Member {
   membership: Membership;
 }
 
-const presentMemberships: RowIndex<'memberships'> = {
+export const presentMemberships: RowIndex<'memberships'> = {
   table: 'memberships',
   keys: (membership) => (membership.removedAt === null ? '' : null),
 };

@@ -95,7 +95,7 @@ export function SettingsScreen() {
           icon="log-out"
           label={t('account.signOut')}
           busy={leaving.busy}
-          onPress={() => leaving.send(() => signOut(client))}
+          onPress={() => void leaving.send(() => signOut(client))}
         />
         <Text variant="caption" style={styles.centred}>
           {t(server ? 'account.serverAndVersion' : 'account.server', {

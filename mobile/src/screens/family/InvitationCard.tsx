@@ -93,7 +93,7 @@ export function InvitationCard({ family }: { family: Family }) {
             compact
             kind="secondary"
             label={t('family.invitation.qr')}
-            onPress={() => openSheet(<QrSheet />)}
+            onPress={() => void openSheet(<QrSheet />)}
             style={styles.action}
           />
         </View>

@@ -1,3 +1,4 @@
+import { adapterFor } from '@family-organizer/sync/testing';
 import { act, screen } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { File } from 'expo-file-system';
@@ -38,7 +39,7 @@ describe('the Family tab', () => {
   });
 
   it('says that a code has expired, and renews it', async () => {
-    const { ana, clock, sync } = await renderApp();
+    const { ana, clock, sync } = await renderApp({ members: ['Ana'] });
     const old = familyOf(ana).inviteCode;
     ana.client.setForeground(false);
     await sync(() => clock.advance(7 * DAY));
@@ -53,17 +54,17 @@ describe('the Family tab', () => {
   });
 
   it('adds a child once, although the first answer is lost', async () => {
-    const { ana, server } = await openFamilyTab();
+    const { ana } = await openFamilyTab();
     await press('Add a child');
     await fill("Child's name", 'Mia');
-    ana.network.intercept = async (request) => {
-      await server.answer(request);
+    ana.network.intercept = async (request, send) => {
+      await send(request);
       throw new Error('lost');
     };
     await press('Add child');
     await see(/needs a connection/);
 
-    ana.network.intercept = undefined;
+    ana.network.intercept = null;
     await press('Add child');
     expect(screen.getAllByRole('button', { name: 'Mia, Member, No open tasks, no account' })).toHaveLength(1);
   });
@@ -97,12 +98,13 @@ describe('leaving', () => {
       before: ({ ana, ben }) => ana.client.family.updateMember(ben.user.id, { role: 'admin' }),
     });
     await press('Leave family');
-    ana.network.offline = true;
+    // Every call fails, but the socket stays, so coming back starts no sync by itself.
+    ana.network.intercept = () => Promise.reject(new Error('No signal'));
     await act(() => ben.client.family.leave());
     await press('Leave');
     await see(/needs a connection/);
 
-    ana.network.offline = false;
+    ana.network.intercept = null;
     await press('Leave');
     await see('Leave and delete Casa?');
     expect(phaseOf(ana)).toBe('inFamily');
@@ -138,7 +140,10 @@ describe('the settings', () => {
   it('offer the export before signing out drops the only copy', async () => {
     const { ana } = await openFamilyTab();
     await press('Account and settings');
-    ana.network.intercept = () => ({ status: 409, body: '{"error":"unknown_membership","message":""}' });
+    ana.network.intercept = adapterFor(() => ({
+      status: 409,
+      body: '{"error":"unknown_membership","message":""}',
+    }));
     await press('Sign out');
     await see('This may be the only copy');
     await press('Export the data first');

@@ -1,28 +1,29 @@
 import { departureOf } from '@family-organizer/household/invitations';
-import { RequestError } from '@family-organizer/sync';
+import { RequestError, type Replica } from '@family-organizer/sync';
 
-import { useLatestCallback } from '@/hooks/useLatestCallback';
-import { useFamily, useMembers } from '@/hooks/useMembers';
+import { presentMemberships, useFamily, useMembers } from '@/hooks/useMembers';
 import { useReplica } from '@/hooks/useReplica';
 import { mayDropCopy } from '@/screens/account/signOut';
+
+const isAlone = ({ rows }: Replica) => rows.select(presentMemberships).length === 1;
 
 /** What leaving would mean for this member now. */
 export function useDeparture() {
   const replica = useReplica();
   const members = useMembers().map(({ user, membership }) => ({ ...user, role: membership.role }));
   const departure = departureOf(replica.userId, members);
-  const currentKind = useLatestCallback(() => departure.kind);
 
   /**
-   * Sends what is waiting, and resolves to whether to go ahead. It does not if the sync has changed what leaving
-   * means, so nobody deletes a family while reading that others would keep it.
+   * Sends what is waiting, and resolves to whether to go ahead. It does not if the sync shows that the others
+   * have gone, so nobody deletes a family while reading that they would keep it.
    */
   async function prepare(): Promise<boolean> {
     await replica.syncNow();
     const { connection } = replica.status.getState();
     if (connection === 'offline') throw new RequestError('unreachable');
     if (connection === 'serverError') throw new RequestError('server_error');
-    return currentKind() === departure.kind && mayDropCopy(replica);
+    if (isAlone(replica) && departure.kind !== 'lastMember') return false;
+    return mayDropCopy(replica);
   }
 
   return { departure, familyName: useFamily()?.name ?? '', prepare };
