@@ -53,6 +53,10 @@ export class Referee {
 
   /** Checks the server's answer to one change, and gives the stamp under which it was written, if it was. */
   judge(familyId: string, change: Change, result: ChangeResult): number | undefined {
+    // A restore forgets who joined after the backup, and a later change that names them is turned down.
+    const namesForgottenMember = result.status === 'rejected' && result.reason.includes('is not a member');
+    if (namesForgottenMember && this.world.counts['server restored']) return undefined;
+
     const row = this.rows.get(change.rowId);
     const { status, next } = this.decide(familyId, change, row);
     this.world.check(result.status === status, 'the later change wins', () => ({

@@ -1,6 +1,7 @@
 import { restoreSnapshot, startTestApp, takeSnapshot, type TestApp } from '@family-organizer/backend/testing';
 import type { Membership, PushedRow, PushedTable } from '@family-organizer/household';
 import type { WireRequest } from '@family-organizer/sync/testing';
+import { decodeJwt } from 'jose';
 import { sql } from 'kysely';
 
 import { toMembership, toPushedRow } from '../../backend/src/db/records';
@@ -10,6 +11,19 @@ export type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>;
 
 /** Tokens expire several times in each run. */
 const TOKEN_SECONDS = '25';
+
+/** Checking a signature waits for another thread, so each token is checked once, and again when it has expired. */
+function rememberTokens({ tokens, now }: TestApp['context']) {
+  const { readAccess } = tokens;
+  const verdicts = new Map<string, { until: number; verdict: ReturnType<typeof readAccess> }>();
+  tokens.readAccess = (token) => {
+    const known = verdicts.get(token);
+    if (known && now() < known.until) return known.verdict;
+    if (verdicts.size > 1_000) verdicts.clear();
+    verdicts.set(token, { until: decodeJwt(token).exp! * 1_000, verdict: readAccess(token) });
+    return verdicts.get(token)!.verdict;
+  };
+}
 
 /** The real server on SQLite in memory. Starting it takes longer than a run, so runs share one. */
 export class Backend {
@@ -28,6 +42,7 @@ export class Backend {
       env: { ACCESS_TOKEN_SECONDS: TOKEN_SECONDS },
       now: () => time.now(),
     });
+    rememberTokens(server.context);
     const names = (await server.context.db.introspection.getTables()).map(({ name }) => name as keyof Tables);
     return new Backend(
       server,

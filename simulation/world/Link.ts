@@ -35,6 +35,7 @@ function shorten(body: string, rows: number): string {
 /** The network between one run of the app and the server. */
 export class Link implements Transport {
   private readonly sockets = new Set<NudgeListener>();
+  private session = { token: '', id: '' };
 
   constructor(
     private readonly world: World,
@@ -72,7 +73,9 @@ export class Link implements Transport {
     const { world, app } = this;
     for (const socket of this.sockets) {
       const token = socket.accessToken();
-      if (!token || !sessionIds.includes(decodeJwt(token).sid as string)) continue;
+      if (token !== this.session.token)
+        this.session = { token, id: token && (decodeJwt(token).sid as string) };
+      if (!sessionIds.includes(this.session.id)) continue;
       const late = world.random.chance(world.hostility);
       if (late && world.random.chance(0.5)) continue;
       world.clock.after(world.random.between(1, late ? 3_000 : 60), () => {

@@ -61,6 +61,25 @@ it('gives back what was written after the backup, then the queue, with no flicke
   expect(itemOn(cleo, nails!)).toMatchObject({ quantity: 50, createdBy: ana.user.id });
 });
 
+it('gives back rows that only a tab still in the old epoch had stored', async () => {
+  const { ana, ben, listId, sync, restore } = await backedUpFamily();
+  const { values } = ben.storage;
+  const knownToBoth = new Set(values.keys());
+  addItems(ben, listId, ['Tea']);
+  await sync(ben);
+  const otherTabs = [...values].filter(([key]) => !knownToBoth.has(key));
+  for (const [key] of otherTabs) values.delete(key);
+  await restore();
+  await ben.restart();
+  await sync(ben);
+  expect(namesOn(ben, listId)).toEqual(['Milk', 'Rice']);
+
+  for (const [key, value] of otherTabs) values.set(key, value);
+  await ben.restart();
+  await sync(ben, ana);
+  expect(namesOn(ana, listId)).toEqual(['Milk', 'Rice', 'Tea']);
+});
+
 it('sends nothing while a removed member is back, until an admin repeats the removal', async () => {
   const { ana, ben, cleo, listId, sync, restore } = await backedUpFamily();
   await ana.client.family.removeMember(cleo.user.id);
