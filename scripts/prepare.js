@@ -3,6 +3,7 @@ import { relative } from 'node:path';
 import { main } from './lib/commands.js';
 import { undoGlobalLinkToClone } from './lib/globalGitInstall.js';
 import { installPackages } from './lib/install.js';
+import { writeLicences } from './lib/licences.js';
 import { inRepo } from './lib/paths.js';
 import { buildServer } from './lib/serverBuild.js';
 import { buildWeb } from './lib/webBuild.js';
@@ -17,4 +18,5 @@ await main(async () => {
   delete process.env.QUICK_BUILD;
   await installPackages();
   await Promise.all([buildServer(), buildWeb()]);
+  writeLicences();
 });
