@@ -4,7 +4,7 @@ import type { AxiosAdapter } from 'axios';
 import type { RowIndex } from '../src';
 import { adapterFor, startFamily, type FamilyOptions, type TestPhone } from '../src/testing';
 
-export const ITEMS_BY_LIST: RowIndex<'listItems'> = { table: 'listItems', keys: (item) => item.listId };
+const ITEMS_BY_LIST: RowIndex<'listItems'> = { table: 'listItems', keys: (item) => item.listId };
 
 export const statusOf = (phone: TestPhone) => phone.replica.status.getState();
 export const phaseOf = (phone: TestPhone) => phone.client.state.getState().phase;
