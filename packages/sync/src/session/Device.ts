@@ -5,7 +5,7 @@ import { openEndpoints, signedEndpoints, type OpenApi } from '../api/endpoints';
 import { createHttp } from '../api/http';
 import type { Context, TabMessage } from '../context';
 import { RequestError } from '../requestError';
-import { accountScope, erase, prepareStore } from '../storage/layout';
+import { accountScope, prepareStore, wipe } from '../storage/layout';
 import type { ClientState } from '../types/client';
 import type { Transport } from '../types/platform';
 import { credentialsOf } from './credentials';
@@ -56,6 +56,8 @@ export class Device {
   /** The user's family is looked up first, so that Family setup never shows to someone who has one. */
   signIn(serverUrl: string, { user, ...tokens }: SessionAnswer, isNewAccount: boolean): Promise<void> {
     return this.inTurn(async () => {
+      // A wipe that was left unfinished must not catch what this session is about to store.
+      await prepareStore(this.context.storage);
       const before = this.sessions.current;
       await this.sessions.save({ serverUrl, user, tokens });
       try {
@@ -70,16 +72,7 @@ export class Device {
 
   /** Clears everything that the device holds for its user, and returns the session that it had. */
   signOut(): Promise<Session> {
-    return this.inTurn(async () => {
-      const session = this.sessions.current;
-      const scope = scopeOf(session);
-      await this.close();
-      if (scope) await erase(this.context.storage, scope);
-      await this.sessions.save({ serverUrl: session.serverUrl, user: null, tokens: null });
-
-      this.publish();
-      return session;
-    });
+    return this.inTurn(() => this.clear());
   }
 
   async updateUser(user: User) {
@@ -119,6 +112,16 @@ export class Device {
     return result;
   }
 
+  private async clear(): Promise<Session> {
+    const session = this.sessions.current;
+    const scope = scopeOf(session);
+    await this.close();
+    if (scope) await wipe(this.context, scope);
+    await this.sessions.save({ serverUrl: session.serverUrl, user: null, tokens: null });
+    this.publish();
+    return session;
+  }
+
   private async follow(findFamily = false) {
     const { serverUrl, user, tokens } = this.sessions.current;
     const open = this.signedIn?.account.scope;
@@ -126,7 +129,9 @@ export class Device {
     if (open !== scopeOf(this.sessions.current)) {
       await this.close();
       // Another tab signed out, and this one may have written since it cleared the device.
-      if (open && !user) await erase(this.context.storage, open);
+      if (open && serverUrl && !user) await wipe(this.context, open);
+    } else if (!tokens && this.signedIn?.hasDeparted('account')) {
+      return void (await this.clear());
     }
     if (serverUrl && user && tokens && !this.signedIn && !this.stopped) {
       const signedIn = this.createUser(serverUrl, user.id);

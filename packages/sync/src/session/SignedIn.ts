@@ -3,7 +3,7 @@ import type { Context } from '../context';
 import { Scheduler } from '../loop/Scheduler';
 import { openReplica, type OpenReplica, type ReplicaOptions } from '../replica/openReplica';
 import { isRefusal } from '../requestError';
-import { erase, replicaScope, storedPlace, type Place } from '../storage/layout';
+import { replicaScope, storedPlace, wipe, type Place } from '../storage/layout';
 import type { Notice } from '../types/client';
 
 export interface Account extends Pick<ReplicaOptions, 'listen'> {
@@ -12,11 +12,12 @@ export interface Account extends Pick<ReplicaOptions, 'listen'> {
   api: Api;
 }
 
+type Departure = 'family' | 'account';
+
 /** A signed-in user on this device: in a family, or watching for one that they join on another device. */
 export class SignedIn {
   family: OpenReplica | null = null;
-  /** Whether the end of the membership would be the user's own doing, and so no news to them. */
-  private isOwnDeparture = () => false;
+  private departure: { from: Departure; mayHaveWorked(): boolean } | null = null;
   private search: Scheduler | null = null;
   private foreground = true;
   private started = false;
@@ -62,10 +63,10 @@ export class SignedIn {
     return this.family?.replica.syncNow() ?? this.findFamily().catch(() => {});
   }
 
-  /** Makes a call that ends the membership. */
-  async depart(call: () => Promise<unknown>) {
+  /** Makes a call that ends the membership or the account. */
+  async depart(from: Departure, call: () => Promise<unknown>) {
     const { family } = this;
-    this.isOwnDeparture = () => true;
+    this.departure = { from, mayHaveWorked: () => true };
     try {
       await call();
     } catch (error) {
@@ -73,9 +74,14 @@ export class SignedIn {
       const progress = () =>
         [family?.loop.roundsInStep, family?.replica.status.getState().pending.length].join();
       const progressThen = progress();
-      this.isOwnDeparture = () => !isRefusal(error) && progress() === progressThen;
+      this.departure = isRefusal(error) ? null : { from, mayHaveWorked: () => progress() === progressThen };
       throw error;
     }
+  }
+
+  /** Whether an end that the server reports is the user's own doing. */
+  hasDeparted(from: Departure): boolean {
+    return this.departure?.from === from && this.departure.mayHaveWorked();
   }
 
   /** Wipes the device's copy of a family. Answers that are still on their way find nothing to land in. */
@@ -85,9 +91,8 @@ export class SignedIn {
       const { scope } = family;
       this.moves++;
       await family.close();
-      await erase(this.context.storage, scope).catch(() => this.context.notify({ kind: 'storageFailed' }));
+      await wipe(this.context, scope);
       this.family = null;
-      this.isOwnDeparture = () => false;
       this.resume();
       if (notice) this.context.notify(notice);
       if (tellTabs) this.context.tellTabs({ about: 'erased', scope, notice });
@@ -127,10 +132,12 @@ export class SignedIn {
       api,
       listen,
       firstPage,
-      onRemoved: () => this.dropFamily(family, this.isOwnDeparture() ? undefined : removalNotice(family)),
+      onRemoved: () =>
+        this.dropFamily(family, this.hasDeparted('family') ? undefined : removalNotice(family)),
     });
     this.moves++;
     this.family = family;
+    this.departure = null;
     this.resume();
   }
 

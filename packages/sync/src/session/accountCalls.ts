@@ -31,7 +31,7 @@ export function accountCalls(device: Device): AccountCalls {
     signOutElsewhere: async () => void (await api().signOutElsewhere()),
     async delete(body) {
       const signedIn = device.requireUser();
-      await signedIn.depart(() => signedIn.account.api.deleteAccount(body));
+      await signedIn.depart('account', () => signedIn.account.api.deleteAccount(body));
       await device.signOut();
     },
   };

@@ -58,7 +58,7 @@ export function familyCalls(device: Device): FamilyCalls {
       if (!family) return;
       const { familyId, userId } = family.replica;
       try {
-        await signedIn.depart(() => ask((api) => api.removeMember(familyId, userId)));
+        await signedIn.depart('family', () => ask((api) => api.removeMember(familyId, userId)));
       } catch (error) {
         if (signedIn.family === family) throw error;
       }

@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 
 import { addItems, codeOf, editItem, holdAnswers, itemOn, loseNextAnswer, namesOn } from '../../test/support';
 import { phaseOf, startShopping, statusOf, storedText } from '../../test/support';
@@ -68,6 +68,42 @@ describe('a session', () => {
     expect(ben.client.state.getState()).toEqual({ phase: 'signedOut', serverUrl: SERVER_URL, expired: null });
     expect([...ben.storage.values.keys()]).toEqual(['sync/format', 'sync/session']);
     expect(storedText(ben)).not.toMatch(/Ben|Token/);
+  });
+
+  it('that ends with its account clears the device even if the answer is lost', async () => {
+    const { ben, clock } = await startShopping();
+    loseNextAnswer(ben, '/account/delete');
+    await expect(ben.client.account.delete({ password: PASSWORD })).rejects.toMatchObject({
+      code: 'unreachable',
+    });
+    await clock.advance(5_000);
+    expect(ben.client.state.getState()).toMatchObject({ phase: 'signedOut', expired: null });
+    expect(storedText(ben)).not.toMatch(/Milk|Ben/);
+  });
+
+  it('whose stored entry is damaged while the app is open keeps its queue', async () => {
+    const { ana, ben, listId, server, clock } = await startShopping();
+    ben.storage.values.set('sync/session', '{"serverUrl');
+    server.accounts.expireAccessTokens();
+    addItems(ben, listId, ['Eggs']);
+    await clock.advance();
+    await signIn(ben, 'ben');
+    await clock.advance();
+    expect(namesOn(ana, listId)).toEqual(['Milk', 'Eggs']);
+  });
+
+  it('ends even if storage will not be cleared, and the late wipe spares the next session', async () => {
+    const { ben, listId, clock } = await startShopping();
+    vi.spyOn(ben.storage, 'removeMany').mockRejectedValueOnce(new Error('Locked'));
+    await ben.client.account.signOut();
+    expect([phaseOf(ben), ben.notices]).toEqual(['signedOut', [{ kind: 'storageFailed' }]]);
+
+    await signIn(ben, 'ben');
+    ben.network.offline = true;
+    addItems(ben, listId, ['Eggs']);
+    await clock.advance();
+    await ben.restart();
+    expect(namesOn(ben, listId)).toEqual(['Milk', 'Eggs']);
   });
 
   it('never shows Family setup to someone who has a family', async () => {

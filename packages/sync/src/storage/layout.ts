@@ -1,3 +1,4 @@
+import type { Context } from '../context';
 import type { KeyValueStorage } from '../types/platform';
 
 /**
@@ -32,12 +33,16 @@ export async function storedPlace(storage: KeyValueStorage, account: string): Pr
 }
 
 /** Removes everything in a scope. If the app dies halfway, the next start finishes the job. */
-export async function erase(storage: KeyValueStorage, scope: string) {
+async function erase(storage: KeyValueStorage, scope: string) {
   // Full storage refuses the marker, and must not stand in the way of making room.
   await storage.setMany([[ERASING_KEY, scope]]).catch(() => {});
   await storage.removeMany((await storage.keys()).filter((key) => key.startsWith(scope)));
   await storage.removeMany([ERASING_KEY]);
 }
+
+/** Erases a scope, and tells the user if storage would not let it. */
+export const wipe = ({ storage, notify }: Context, scope: string) =>
+  erase(storage, scope).catch(() => notify({ kind: 'storageFailed' }));
 
 /** False, with nothing touched, if a newer release wrote the store. */
 export async function prepareStore(storage: KeyValueStorage): Promise<boolean> {
