@@ -112,7 +112,13 @@ export async function restore(
   // The backup's sessions work only with the secret that they were made with.
   const { secret } = backup;
   if (secret && !outcome.keptSignIns && !settings.TOKEN_SECRET) {
-    await writeAtomically(join(settings.DATA_DIR, SECRET_FILE), (draft) => pipeline([secret], draft));
+    const secretFile = join(settings.DATA_DIR, SECRET_FILE);
+    await writeAtomically(secretFile, (draft) => pipeline([secret], draft)).catch((cause) => {
+      throw new OperatorError(
+        `The data is restored, but ${secretFile} cannot be written (${codeOf(cause)}); put that right and restore again, or everyone has to sign in again.`,
+        { cause },
+      );
+    });
   }
   return { ...outcome, families, createdAt: backup.createdAt };
 }

@@ -1,7 +1,9 @@
-import { resolve } from 'node:path';
+import { existsSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
 
 import { backUp } from '../backup/backUp';
 import { restore } from '../backup/restore';
+import { OperatorError } from '../errors';
 import { readSettings, type Environment } from '../settings';
 
 /** npm runs a script from the project's folder, and says in INIT_CWD where the command was typed. */
@@ -10,6 +12,8 @@ const pathAsTyped = (env: Environment, file: string) =>
 
 export async function backupCommand(env: Environment, typedFile: string): Promise<void> {
   const file = pathAsTyped(env, typedFile);
+  // Making it would hide a typing mistake, or a backup disk that is not mounted.
+  if (!existsSync(dirname(file))) throw new OperatorError(`There is no folder ${dirname(file)}.`);
   await backUp(readSettings(env), file);
   console.log(`Backed up to ${file}`);
 }
