@@ -51,8 +51,11 @@ test.for(CASES)(
     const typedIn = temporaryFolder();
     const viaNpm = { ...settings, DATA_DIR: server.dataDir, npm_lifecycle_event: 'admin', INIT_CWD: typedIn };
     const admin = (name: string) => runCommand([name, 'monday.backup'], viaNpm);
-  expect(await runCommand(['backup', 'usb/monday.backup'], viaNpm)).toMatchObject({ code: 1, errors: `There is no folder ${join(typedIn, 'usb')}.\n` });
-  expect(await admin('backup')).toMatchObject({ code: 0, errors: '' });
+    expect(await runCommand(['backup', 'usb/monday.backup'], viaNpm)).toMatchObject({
+      code: 1,
+      errors: `There is no folder ${join(typedIn, 'usb')}.\n`,
+    });
+    expect(await admin('backup')).toMatchObject({ code: 0, errors: '' });
     expect(existsSync(join(typedIn, 'monday.backup'))).toBe(true);
 
     anas
