@@ -62,6 +62,11 @@ test('a finger ticks only the row that it meant to', async ({ family, openPhone 
     await expect(item(page, 'Rice')).toHaveAccessibleName('Rice, 2 kg, Basmati');
   });
 
+  await test.step('at the top of the list, what someone adds above comes into view', async () => {
+    await family.ana.add('listItems', { listId, name: 'Pears' });
+    await expect(item(page, 'Pears')).toBeInViewport();
+  });
+
   await test.step('a swipe deletes without ticking, and a scroll does neither', async () => {
     await swipe(item(page, 'Thing 1'));
     await expect(item(page, 'Thing 1')).toBeHidden();

@@ -65,6 +65,7 @@ test('a pasted list is previewed, added in one step and copied back', async ({ f
   await expect(addField(page)).toHaveValue('4. 1,000 g flour');
 
   await button(page, 'List options').click();
+  await expectAccessible(page);
   await button(page, 'Copy as text').click();
   await expect
     .poll(() => page.evaluate(() => navigator.clipboard.readText()))

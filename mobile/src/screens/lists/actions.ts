@@ -8,7 +8,7 @@ import {
   type Question,
   type Shopper,
 } from '@family-organizer/household/shopping';
-import type { Replica } from '@family-organizer/sync';
+import type { Committed, Replica } from '@family-organizer/sync';
 import { t } from 'i18next';
 
 import { confirm } from '@/components/sheets/ask';
@@ -40,14 +40,14 @@ function wordQuestion(question: Question, { rows, now }: Shopper) {
  * Commits a plan, in the same frame unless it needs the member's consent. The list may change while they
  * think, so the plan is made again after a yes, and they are asked again if it is no longer what they agreed to.
  */
-export async function carryOut(replica: Replica, makePlan: (shopper: Shopper) => Plan, onDone?: () => void) {
+export async function carryOut(replica: Replica, makePlan: (shopper: Shopper) => Plan, onDone?: (committed: Committed) => void) {
   let agreedTo: string | undefined;
   for (;;) {
     const shopper = shopperOf(replica);
     const plan = makePlan(shopper);
     if (plan.kind === 'ready' || answerLabel(plan) === agreedTo) {
-      if (plan.edits.length > 0) replica.commit(plan.edits);
-      return onDone?.();
+      const committed = replica.commit(plan.edits);
+      return onDone?.(committed);
     }
     if (!(await confirm({ ...wordQuestion(plan, shopper), kind: 'primary' }))) return;
     agreedTo = answerLabel(plan);

@@ -5,7 +5,7 @@ import { aisleOf } from './aisles';
 import { sameUnit, type Amount } from './amounts';
 import { itemKey } from './itemKey';
 import { currentItems, lineOf, waitingLine, type Line } from './lines';
-import { correctAisle, recordUse, type Shopper } from './products';
+import { correctAisle, dropMisspelling, recordUse, type Shopper } from './products';
 import { deleteItems } from './ticking';
 
 /** What the member changed in the editor. The rest is left as other members may have set it meanwhile. */
@@ -42,9 +42,10 @@ function historyEdits(shopper: Shopper, line: Line, changes: LineChanges): Edit[
 export function planEdit(shopper: Shopper, opened: Line, changes: LineChanges): Plan {
   const { name, listId, note } = changes;
   const line = lineOf(currentItems(shopper.rows, opened)) ?? opened;
-  const history = historyEdits(shopper, line, changes);
-
   const key = itemKey(name ?? line.name);
+  const history = historyEdits(shopper, line, changes);
+  if (key !== line.key) history.push(...dropMisspelling(shopper, line));
+
   const toList = listId ?? line.first.listId;
   const arrives = !line.first.bought && (key !== line.key || toList !== line.first.listId);
   const waiting = arrives ? waitingLine(shopper.rows, toList, key) : undefined;

@@ -21,6 +21,7 @@ describe('readListText', () => {
     ['Windows line ends and blank lines', '\ufeffMilk\r\n\r\n  \r\n6 eggs\r\n1,5 l juice\r\n'],
     ['old Mac and Unicode line ends', 'Milk\r6 eggs\u20281.5 l juice'],
     ['bullets', '- Milk\n  * 6 eggs\n•\t1,5 l juice\n-\n'],
+    ['bullets with no space', '-Milk\n-6 eggs\n*1,5 l juice'],
     ['numbers', '1. Milk\n2) 6 eggs\n(3) 1.5 l juice'],
     ['numbers with dashes', '1 - Milk\n2 - 6 eggs\n3 - 1.5 l juice'],
     ['checkboxes', '- [ ] Milk\n[x] 6 eggs\n☑️ 1,5 l juice'],

@@ -5,6 +5,7 @@ import type { Fields, ListItem, Product } from '../rows/tables';
 import { ONE, type Amount } from './amounts';
 import { ITEMS_BY_KEY, PRODUCTS_BY_KEY, type ShoppingRows } from './indexes';
 import { itemKey } from './itemKey';
+import type { Line } from './lines';
 
 /** The rows that a rule reads, and who acts on them. */
 export interface Shopper extends Actor {
@@ -78,6 +79,14 @@ export function retractPurchase(
   if (!product || product.lastBoughtAt !== item.boughtAt) return [];
   const timesBought = Math.max(product.timesBought - Number(wasASlip), 0);
   return quietly(writeProduct(shopper, item.name, { timesBought, lastBoughtAt: null, lastBoughtBy: null }));
+}
+
+/** A name that is corrected before anyone has bought it was a slip of the thumb, and is not worth suggesting. */
+export function dropMisspelling({ rows }: Shopper, line: Line): Edit[] {
+  const product = findProduct(rows, line.key);
+  const usedElsewhere = rows.select(ITEMS_BY_KEY, line.key).length > line.items.length;
+  if (!product || product.timesBought > 0 || product.aisle !== null || usedElsewhere) return [];
+  return quietly([deleteRow('products', product.id)]);
 }
 
 export const correctAisle = (shopper: Shopper, name: string, aisle: Aisle) =>

@@ -54,7 +54,7 @@ describe('readEntry', () => {
     ...['7up', '7 Up', '2% milk', '2 % milk', '00 flour', '0 sugar cola', '5 spice', '1000 island dressing'],
     ...['3 in 1 oil', '9 volt battery', '6 pack beer', '2-3 apples', '2 or 3 apples', '2x4 timber'],
     ...['2 x 4 timber', 'Frame 10 x 15', 'Omega 3', 'Xbox 360', 'Twix 2', '3XL shirt', 'B12', '12', '2 kg'],
-    ...['Rioja (2019)', 'Weetabix'],
+    ...['Rioja (2019)', 'Weetabix', '5G router', '-2 eggs'],
   ])('keeps "%s" as a name', (name) => {
     expect(readEntry(name, unknown)).toEqual({ name, amount: null });
   });

@@ -39,8 +39,9 @@ const TRAILING_TIMES = new RegExp(
 const TRAILING_UNIT = new RegExp(`(?:[,:]| [-–x×])? \\(?(${NUMBER}) ?([^\\s\\d)]+)\\)?$`, 'i');
 
 function reading(name: string, number: string, unitWord?: string): NameAndAmount | Unreadable | undefined {
-  // "00 flour" and "0 calorie cola" start with a grade, not an amount.
+  // "00 flour" and "5G router" start with a grade, not an amount.
   if (/^0\d*$/.test(number) || name.trim() === '') return undefined;
+  if (/^[345]$/.test(number) && unitWord === 'G') return undefined;
   const quantity = readQuantity(number);
   let unit: string | null | undefined = null;
   if (unitWord !== undefined && !isCountingWord(unitWord)) {

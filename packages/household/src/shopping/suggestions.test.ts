@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 
+import { planEdit } from './editing';
 import { forgetProduct } from './products';
 import { matchingSuggestions, recalledAmount, usualSuggestions } from './suggestions';
 import { MARKET, testShop } from './testShop';
@@ -64,4 +65,13 @@ it('learns from, keeps and forgets items that another program ticked', () => {
   expect(usual(shop)).toEqual(['Salt', 'Tea']);
   shop.commit(clearBought(shop.as(), MARKET));
   expect(usual(shop)).toEqual(['Salt', 'Tea']);
+});
+
+it('drops a misspelling that was corrected, but not a name that has been bought', () => {
+  const shop = afterBuying('Melon');
+  for (const [typed, name] of [['Mlik', 'Milk'], ['Melon', 'Mango']]) {
+    shop.add(typed);
+    shop.commit(planEdit(shop.as(), shop.line(typed), { name }).edits);
+  }
+  expect(matching(shop, 'm')).toEqual(['Melon', 'Milk', 'Mango']);
 });

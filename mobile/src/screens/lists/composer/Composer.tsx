@@ -29,6 +29,9 @@ import { EntryField } from './EntryField';
 import { Reading } from './Reading';
 import { Suggestions } from './Suggestions';
 
+/** Typing leaves the buttons beside the field alone. */
+const StillButton = memo(IconButton);
+
 const NOTHING: Unreadable = { problem: 'noName' };
 
 /** The bar under a list where items are typed, pasted or picked. */
@@ -75,17 +78,17 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
     ).then(() => thenFocus && field.current?.focus());
   }
 
-  const submit = () => (lineCount > 1 ? previewPaste(draft.text) : add(reading, { thenFocus: true }));
+  const submit = useLatestCallback(() => lineCount > 1 ? previewPaste(draft.text) : add(reading, { thenFocus: true }));
 
   const pick = useLatestCallback((suggestion: Suggestion) => {
     const amount = typed?.amount ?? recalledAmount(suggestion);
     add({ name: suggestion.name, amount, note: typed?.note ?? null }, { thenFocus: lineCount > 0 });
   });
 
-  function toggleDetails() {
+  const toggleDetails = useLatestCallback(() => {
     if (detailed) change({ quantity: '', note: '' });
     setDetailed(!detailed);
-  }
+  });
 
   return (
     <View style={styles.composer}>
@@ -115,6 +118,7 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
       )}
       <Reading
         listId={listId}
+        text={draft.text}
         reading={reading}
         error={error}
         onKeepAsTyped={() => {
@@ -130,7 +134,7 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
           onChange={changeText}
           onSubmit={submit}
           trailing={
-            <IconButton
+            <StillButton
               icon={detailed ? 'chevron-down' : 'sliders'}
               color="quiet"
               label={t(detailed ? 'lists.composer.fewerDetails' : 'lists.composer.moreDetails')}
@@ -138,7 +142,7 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
             />
           }
         />
-        <IconButton filled icon="plus" label={t('lists.composer.add')} onPress={submit} />
+        <StillButton filled icon="plus" label={t('lists.composer.add')} onPress={submit} />
       </View>
     </View>
   );

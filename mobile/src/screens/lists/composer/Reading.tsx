@@ -1,4 +1,4 @@
-import { itemKey, type Unreadable, type Wanted } from '@family-organizer/household/shopping';
+import { itemKey, tidyName, type Unreadable, type Wanted } from '@family-organizer/household/shopping';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,6 +13,7 @@ import { amountLabel, joinParts, otherListsHint, purchaseWarning } from '../word
 
 interface Props {
   listId: string;
+  text: string;
   reading: Wanted | Unreadable;
   error?: string;
   onKeepAsTyped(): void;
@@ -21,7 +22,7 @@ interface Props {
 const NUMBER_PROBLEMS = ['ambiguousNumber', 'tooLarge', 'aboveZero'];
 
 /** How the field's text will be understood, and what is already known of it, before it is added. */
-export function Reading({ listId, reading, error, onKeepAsTyped }: Props) {
+export function Reading({ listId, text, reading, error, onKeepAsTyped }: Props) {
   const { t } = useTranslation();
   const replica = useReplica();
   const wanted = 'problem' in reading ? undefined : reading;
@@ -30,7 +31,7 @@ export function Reading({ listId, reading, error, onKeepAsTyped }: Props) {
     purchaseWarning(replica.rows, key, replica.actor()),
     otherListsHint(replica.rows, listId, key),
   );
-  const split = wanted && (wanted.amount !== null || wanted.note !== null);
+  const split = wanted && wanted.name !== tidyName(text);
   const badNumber = error !== undefined && 'problem' in reading && NUMBER_PROBLEMS.includes(reading.problem);
   if (!split && hint === '' && error === undefined) return null;
 

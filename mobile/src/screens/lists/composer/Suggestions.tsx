@@ -7,7 +7,6 @@ import {
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
 
 import { Chip, ChipRow } from '@/components/Chip';
 import { openMenu } from '@/components/sheets/ask';
@@ -28,43 +27,36 @@ interface Props {
 }
 
 export const Suggestions = memo(function Suggestions({ view, typed, hasAmount, onPick }: Props) {
-  const { t } = useTranslation();
-  const replica = useReplica();
+  const shopper = shopperOf(useReplica());
   // Read when the view moves on rather than at each edit, which keeps the search out of a tick's frame.
-  const suggestions = useStore(
-    view.store,
-    useShallow(() =>
-      typed === ''
-        ? usualSuggestions(shopperOf(replica), view.listId, SHOWN)
-        : matchingSuggestions(shopperOf(replica), typed, SHOWN),
-    ),
-  );
+  useStore(view.store);
+  const suggestions =
+    typed === '' ? usualSuggestions(shopper, view.listId, SHOWN) : matchingSuggestions(shopper, typed, SHOWN);
   if (suggestions.length === 0) return null;
-
-  const offerToForget = (name: string) =>
-    openMenu(name, [
-      {
-        icon: 'eye-off',
-        label: t('lists.suggestions.forget'),
-        onPress: () => forgetSuggestion(replica, name),
-      },
-    ]);
-
   return (
     <ChipRow scroll>
-      {suggestions.map((suggestion, place) => {
-        const amount = hasAmount ? null : recalledAmount(suggestion);
-        const label = joinParts(suggestion.name, amount && amountInWords(amount));
-        return (
-          <Chip
-            key={place}
-            label={`+ ${label}`}
-            name={t('lists.suggestions.add', { name: label })}
-            onPress={() => onPick(suggestion)}
-            onLongPress={() => offerToForget(suggestion.name)}
-          />
-        );
-      })}
+      {suggestions.map((suggestion, place) => (
+        <SuggestionChip key={place} suggestion={suggestion} hasAmount={hasAmount} onPick={onPick} />
+      ))}
     </ChipRow>
+  );
+});
+
+type ChipProps = Pick<Props, 'hasAmount' | 'onPick'> & { suggestion: Suggestion };
+
+const SuggestionChip = memo(function SuggestionChip({ suggestion, hasAmount, onPick }: ChipProps) {
+  const { t } = useTranslation();
+  const replica = useReplica();
+  const { name } = suggestion;
+  const amount = hasAmount ? null : recalledAmount(suggestion);
+  const label = joinParts(name, amount && amountInWords(amount));
+  const forget = () => forgetSuggestion(replica, name);
+  return (
+    <Chip
+      label={`+ ${label}`}
+      name={t('lists.suggestions.add', { name: label })}
+      onPress={() => onPick(suggestion)}
+      onLongPress={() => openMenu(name, [{ icon: 'eye-off', label: t('lists.suggestions.forget'), onPress: forget }])}
+    />
   );
 });

@@ -25,6 +25,7 @@ export const ItemList = memo(function ItemList({ view }: { view: ListView }) {
     ({ item: entry }) => {
       if (entry.type === 'line') return <ItemRow entry={entry} view={view} />;
       if (entry.type === 'aisle') return <AisleHeading entry={entry} view={view} />;
+      if (entry.type === 'top') return <View style={styles.top} />;
       if (entry.type === 'boughtHeader') return <BoughtHeading view={view} />;
       return <NothingToBuy allBought={entry.type === 'allBought'} />;
     },
@@ -57,6 +58,7 @@ export const ItemList = memo(function ItemList({ view }: { view: ListView }) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  top: { height: 2 },
   // The room at the end lets the last rows scroll clear of the undo toast.
   content: { paddingHorizontal: space.lg, paddingBottom: 120 },
 });

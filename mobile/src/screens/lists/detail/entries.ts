@@ -21,8 +21,10 @@ export interface LineEntry {
 export type Entry =
   | LineEntry
   | { type: 'aisle'; key: string; aisle: Aisle | null }
-  | { type: 'empty' | 'allBought' | 'boughtHeader'; key: string };
+  | { type: 'top' | 'empty' | 'allBought' | 'boughtHeader'; key: string };
 
+/** The list keeps its first visible entry in place. At the very top that is this one, so what comes first shows. */
+const TOP: Entry = { type: 'top', key: 'top' };
 const EMPTY: Entry = { type: 'empty', key: 'empty' };
 const ALL_BOUGHT: Entry = { type: 'allBought', key: 'allBought' };
 const BOUGHT_HEADER: Entry = { type: 'boughtHeader', key: 'boughtHeader' };
@@ -52,12 +54,12 @@ function addCard(entries: Entry[], lines: readonly Line[]) {
 
 export function layOut(rows: ShoppingRows, listId: string, showBought: boolean): Entry[] {
   const list = rows.get('shoppingLists', listId);
-  const entries: Entry[] = [];
+  const entries: Entry[] = [TOP];
   for (const { aisle, lines } of list ? sectionsOf(rows, list, linesToBuy(rows, listId)) : []) {
     entries.push(aisleEntry(aisle));
     addCard(entries, lines);
   }
-  if (entries.length === 0) entries.push(rows.select(BOUGHT_BY_LIST, listId).length > 0 ? ALL_BOUGHT : EMPTY);
+  if (entries.length === 1) entries.push(rows.select(BOUGHT_BY_LIST, listId).length > 0 ? ALL_BOUGHT : EMPTY);
   entries.push(BOUGHT_HEADER);
   if (showBought) addCard(entries, boughtLines(rows, listId));
   return entries;

@@ -11,7 +11,7 @@ import { FormSheet } from '@/components/sheets/FormSheet';
 import { openSheet, useCloseSheet } from '@/components/sheets/stack';
 import { Text } from '@/components/Text';
 import { TextField } from '@/components/TextField';
-import { showToast } from '@/components/toasts';
+import { showUndo } from '@/components/toasts';
 import { useForm } from '@/hooks/useForm';
 import { useReplica } from '@/hooks/useReplica';
 import { useRows } from '@/hooks/useRows';
@@ -66,9 +66,9 @@ function ItemEditor({ line }: { line: Line }) {
     void carryOut(
       replica,
       (shopper) => planEdit(shopper, line, changes),
-      () => {
+      (committed) => {
         close();
-        if (movedTo !== undefined) showToast(t('lists.toasts.moved', { list: movedTo }));
+        if (movedTo !== undefined) showUndo(t('lists.toasts.moved', { list: movedTo }), committed);
       },
     );
   }
