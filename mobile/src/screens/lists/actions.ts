@@ -40,7 +40,11 @@ function wordQuestion(question: Question, { rows, now }: Shopper) {
  * Commits a plan, in the same frame unless it needs the member's consent. The list may change while they
  * think, so the plan is made again after a yes, and they are asked again if it is no longer what they agreed to.
  */
-export async function carryOut(replica: Replica, makePlan: (shopper: Shopper) => Plan, onDone?: (committed: Committed) => void) {
+export async function carryOut(
+  replica: Replica,
+  makePlan: (shopper: Shopper) => Plan,
+  onDone?: (committed: Committed) => void,
+) {
   let agreedTo: string | undefined;
   for (;;) {
     const shopper = shopperOf(replica);

@@ -8,6 +8,9 @@ import { fill, press, renderApp } from '@/testing/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
+// Rows settle and toasts leave by the clock, which must not depend on how busy the machine is.
+jest.useFakeTimers();
+
 const mockDrawn = [];
 jest.mock('@/components/SwipeRow', () => {
   const { SwipeRow } = jest.requireActual('@/components/SwipeRow');

@@ -21,7 +21,7 @@ export function newItem(shopper: Shopper, listId: string, { name, amount, note }
   return createRow('listItems', shopper.newId(), { listId, name, ...(amount ?? ONE), note });
 }
 
-export function addNote(shopper: Shopper, line: Line, note: string | null): Edit[] {
+function addNote(shopper: Shopper, line: Line, note: string | null): Edit[] {
   if (joinNotes([line.note, note]) === line.note) return [];
   const { id, listId, name, quantity, unit } = line.first;
   const joined = joinNotes([line.first.note, note]) ?? '';

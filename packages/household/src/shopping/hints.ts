@@ -5,7 +5,7 @@ import { findProduct } from './products';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 
-export const isWithinADay = (instant: string | null, now: string): instant is string =>
+const isWithinADay = (instant: string | null, now: string): instant is string =>
   instant !== null && Date.parse(now) - Date.parse(instant) < DAY_MS;
 
 function latestBought(items: readonly ListItem[]): ListItem | undefined {

@@ -27,7 +27,8 @@ export const filledLines = (text: string) => text.split(LINE_END).filter((line) 
 
 function withoutBullets(line: string, position?: number): string {
   // "2 - Milk" is numbering only on a list's second line, and the dash of "-6 eggs" is a bullet only in a list.
-  let rest = position === undefined ? line : line.replace(new RegExp(`^(?:${position} [-–] |[*–-](?=\\d))`), '');
+  let rest =
+    position === undefined ? line : line.replace(new RegExp(`^(?:${position} [-–] |[*–-](?=\\d))`), '');
   for (let depth = 0; depth < 3; depth++) rest = rest.replace(BULLET, '');
   return rest;
 }

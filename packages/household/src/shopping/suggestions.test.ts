@@ -69,7 +69,10 @@ it('learns from, keeps and forgets items that another program ticked', () => {
 
 it('drops a misspelling that was corrected, but not a name that has been bought', () => {
   const shop = afterBuying('Melon');
-  for (const [typed, name] of [['Mlik', 'Milk'], ['Melon', 'Mango']]) {
+  for (const [typed, name] of [
+    ['Mlik', 'Milk'],
+    ['Melon', 'Mango'],
+  ]) {
     shop.add(typed);
     shop.commit(planEdit(shop.as(), shop.line(typed), { name }).edits);
   }

@@ -78,7 +78,9 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
     ).then(() => thenFocus && field.current?.focus());
   }
 
-  const submit = useLatestCallback(() => lineCount > 1 ? previewPaste(draft.text) : add(reading, { thenFocus: true }));
+  const submit = useLatestCallback(() =>
+    lineCount > 1 ? previewPaste(draft.text) : add(reading, { thenFocus: true }),
+  );
 
   const pick = useLatestCallback((suggestion: Suggestion) => {
     const amount = typed?.amount ?? recalledAmount(suggestion);

@@ -56,7 +56,9 @@ const SuggestionChip = memo(function SuggestionChip({ suggestion, hasAmount, onP
       label={`+ ${label}`}
       name={t('lists.suggestions.add', { name: label })}
       onPress={() => onPick(suggestion)}
-      onLongPress={() => openMenu(name, [{ icon: 'eye-off', label: t('lists.suggestions.forget'), onPress: forget }])}
+      onLongPress={() =>
+        openMenu(name, [{ icon: 'eye-off', label: t('lists.suggestions.forget'), onPress: forget }])
+      }
     />
   );
 });
