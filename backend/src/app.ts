@@ -11,7 +11,7 @@ import { answerError } from './http/errors';
 import { addLogHooks, loggerOptions } from './http/logging';
 import { serveWebApp } from './http/webApp';
 import { attachSockets } from './realtime/sockets';
-import { apiRoutes } from './routes';
+import { apiRoutes, schemaController } from './routes';
 import { MINUTE_MS } from './time';
 
 /** The API, the socket and the web app, not yet listening. Closing it leaves the database open. */
@@ -26,6 +26,7 @@ export async function buildApp(context: Context, logStream?: Writable): Promise<
     requestTimeout: 2 * MINUTE_MS,
     return503OnClosing: false,
     frameworkErrors: answerError,
+    schemaController,
   });
   app.setErrorHandler(answerError);
   addLogHooks(app, settings);

@@ -7,10 +7,11 @@ import {
   type PushedTable,
   type User,
 } from '@family-organizer/household';
+import { PostgresAdapter, sql } from 'kysely';
 import { z } from 'zod';
 
 import { toInstant } from '../time';
-import type { AccountRecord, FamilyRecord, MembershipRecord, ProfileRecord, StoredRow } from './schema';
+import type { AccountRecord, Db, FamilyRecord, MembershipRecord, ProfileRecord, StoredRow } from './schema';
 
 // Between what the tables hold and what the API sends.
 
@@ -73,12 +74,39 @@ export const LAYOUTS = Object.fromEntries(PUSHED_TABLES.map((table) => [table, l
   ReturnType<typeof layoutOf>
 >;
 
-export function toPushedRow(table: PushedTable, stored: StoredRow): Synced<PushedRow> {
-  const row: Record<string, unknown> = { ...stored, syncedAt: toInstant(stored.syncedAt) };
-  for (const name of LAYOUTS[table].booleans) row[name] = stored[name] === 1;
-  for (const name of LAYOUTS[table].json) row[name] &&= JSON.parse(stored[name] as string);
-  return row as unknown as Synced<PushedRow>;
+const JSON_SQL = {
+  sqlite: {
+    object: (pairs: string) => `json_object(${pairs})`,
+    boolean: (column: string) => `json(iif(${column}, 'true', 'false'))`,
+    json: (column: string) => `json(${column})`,
+    instant: (column: string) => `strftime('%Y-%m-%dT%H:%M:%fZ', ${column} / 1000.0, 'unixepoch')`,
+  },
+  postgres: {
+    object: (pairs: string) => `json_build_object(${pairs})::text`,
+    boolean: (column: string) => `${column} = 1`,
+    json: (column: string) => `${column}::json`,
+    instant: (column: string) =>
+      `to_char(timestamp 'epoch' + ${column} * interval '1 ms', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`,
+  },
+};
+
+/**
+ * Selects a row of a pushed table as the JSON that the API sends. A pull passes that text on unread, which takes
+ * a third of the time of making an object of each row.
+ */
+export function rowAsJson(db: Db, table: PushedTable) {
+  const { columns, booleans, json } = LAYOUTS[table];
+  const as = JSON_SQL[db.getExecutor().adapter instanceof PostgresAdapter ? 'postgres' : 'sqlite'];
+  function valueOf(name: string): string {
+    const column = `"${name}"`;
+    if (name === 'syncedAt') return as.instant(column);
+    if (booleans.includes(name)) return as.boolean(column);
+    return json.includes(name) ? as.json(column) : column;
+  }
+  return sql.raw<string>(as.object(columns.map((name) => `'${name}', ${valueOf(name)}`).join(', '))).as('json');
 }
+
+export const toPushedRow = ({ json }: { json: string }): Synced<PushedRow> => JSON.parse(json);
 
 export function toStoredRow(table: PushedTable, row: Synced<PushedRow>): StoredRow {
   const stored: Record<string, unknown> = { ...row, syncedAt: Date.parse(row.syncedAt) };

@@ -1,11 +1,11 @@
 import { PUSHED_TABLES, type PushedRow, type PushedTable } from '@family-organizer/household';
 
 import { compiledOnce } from './compiled';
-import { LAYOUTS, toPushedRow, toStoredRow, type Synced } from './records';
+import { LAYOUTS, rowAsJson, toPushedRow, toStoredRow, type Synced } from './records';
 import type { Db, StoredRow } from './schema';
 
 const select = (db: Db, table: PushedTable, ids: string[]) =>
-  db.selectFrom(table).selectAll().where('id', 'in', ids).$castTo<StoredRow>();
+  db.selectFrom(table).select(rowAsJson(db, table)).where('id', 'in', ids);
 
 const upsert = (db: Db, table: PushedTable, rows: StoredRow[]) =>
   db
@@ -46,7 +46,7 @@ const SINGLE = Object.fromEntries(PUSHED_TABLES.map((table) => [table, singleRow
 export async function loadRows(db: Db, table: PushedTable, ids: string[]): Promise<Synced<PushedRow>[]> {
   if (!ids[0]) return [];
   const stored = await (ids.length === 1 ? SINGLE[table].load(db, ids[0]) : select(db, table, ids).execute());
-  return stored.map((row) => toPushedRow(table, row));
+  return stored.map(toPushedRow);
 }
 
 /** One statement. Each id may appear once. */

@@ -5,7 +5,7 @@ import Fastify from 'fastify';
 import { jsonSchemaTransform, jsonSchemaTransformObject } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
-import { apiRoutes } from '../routes';
+import { apiRoutes, schemaController } from '../routes';
 import { startTestApp } from '../testing';
 
 interface JsonSchema {
@@ -46,7 +46,7 @@ function dropUnusedSchemas(document: ApiDocument): void {
 /** The OpenAPI document of the routes as they are declared. */
 export async function describeApi(): Promise<ApiDocument> {
   const server = await startTestApp();
-  const app = Fastify();
+  const app = Fastify({ schemaController });
   await app.register(swagger, {
     openapi: {
       openapi: '3.1.0',

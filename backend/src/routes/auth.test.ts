@@ -81,6 +81,7 @@ onEachDatabase((world, dialect) => {
 
   test('an access token expires, and a refresh weeks later gives a working one', async () => {
     const cleo = await world.signUp();
+    await cleo.ok('GET /account');
     world.clock.now += 15 * MINUTE_MS;
     expect(await cleo.call('GET /account')).toMatchObject({ status: 401, body: { error: 'invalid_token' } });
     world.clock.now += 60 * DAY_MS;

@@ -1,7 +1,7 @@
 import { constants } from 'node:zlib';
 
 import compress from '@fastify/compress';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { Context } from '../context';
@@ -13,9 +13,12 @@ import { routeAdder } from './route';
 import { serverRoutes } from './server';
 import { syncRoutes } from './sync';
 
+/** The routes' schemas are zod's. Given this at its creation, Fastify never loads its JSON Schema compilers. */
+export const schemaController = {
+  compilersFactory: { buildValidator: () => validatorCompiler, buildSerializer: () => () => JSON.stringify },
+} as unknown as FastifyServerOptions['schemaController'];
+
 export async function apiRoutes(app: FastifyInstance, { context }: { context: Context }): Promise<void> {
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(() => JSON.stringify);
   const guards = await createGuards(app, context);
 
   // An outdated app may still ask what the server is.

@@ -66,9 +66,18 @@ onEachDatabase((world, dialect) => {
     ]);
   });
 
+  test('fractions and every millisecond come back exactly as they were stored', async () => {
+    const { ana } = await world.casa();
+    const listId = await ana.add('shoppingLists', { name: 'Market' });
+    const item = (at) => ana.upsert('listItems', randomUUID(), { listId, name: '"\\\u2028', quantity: 0.1 * at + 1 / at ** 3 });
+    const results = [];
+    for (const start of [1, 501]) results.push(...(await ana.push(...Array.from({ length: 500 }, (_, at) => item(start + at)))));
+    expect(await ana.rows('listItems')).toEqual(results.map(({ row }) => row));
+  });
+
   test('long notes end a page early, it is compressed, and it can bring the people along', async () => {
     const { ana, family } = await world.casa();
-    await addTasks(ana, 600, 'n'.repeat(2000));
+    await addTasks(ana, 800, 'n'.repeat(2000));
     const cleo = await world.signUp();
     const { membership } = await cleo.join(family.inviteCode);
     const response = await world.app.inject({
@@ -76,10 +85,10 @@ onEachDatabase((world, dialect) => {
       headers: { authorization: `Bearer ${cleo.session.accessToken}`, 'accept-encoding': 'br, gzip' },
     });
     const json = gunzipSync(response.rawPayload).toString();
-    expect(json.length).toBeLessThan(PAGE_CHARACTERS * 1.3);
+    expect(json.length).toBeLessThan(PAGE_CHARACTERS * 1.01);
     expect(JSON.parse(json).hasMore).toBe(true);
     expect(JSON.parse(json).changes.memberships).toContainEqual(membership);
-    expect(await cleo.rows('tasks')).toHaveLength(600);
+    expect(await cleo.rows('tasks')).toHaveLength(800);
   });
 
   test('a device that pulls while others push misses nothing', async () => {

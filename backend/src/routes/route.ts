@@ -14,6 +14,7 @@ interface Route<Body, Params, Query> {
   querystring?: Query;
   /** Without it, the answer is 204. */
   answer?: z.ZodType;
+  /** Gives the answer as an object, or as JSON text. */
   handle(
     request: FastifyRequest<{ Body: Parsed<Body>; Params: Parsed<Params>; Querystring: Parsed<Query> }>,
   ): Promise<unknown>;
@@ -40,8 +41,9 @@ export const routeAdder =
       },
       async handler(request, reply) {
         const result = await handle(request as Parameters<typeof handle>[0]);
-        reply.code(answer ? 200 : 204).header('cache-control', 'no-store');
-        return answer ? result : reply.send();
+        if (!answer) return reply.code(204).send();
+        reply.type('application/json; charset=utf-8').header('cache-control', 'no-store');
+        return result;
       },
     });
   };

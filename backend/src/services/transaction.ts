@@ -13,22 +13,27 @@ export interface Work {
   cutOff(sessionIds: string[]): void;
 }
 
-export async function transact<Result>(
-  context: Context,
-  run: (work: Work) => Promise<Result>,
-): Promise<Result> {
+export type Job<Result> = (work: Work) => Promise<Result>;
+
+/** Runs the jobs one after the other in one transaction. If one throws, none takes effect. */
+export async function transactAll<Result>(context: Context, jobs: Job<Result>[]): Promise<Result[]> {
   const { events } = context;
   const afterCommit: Work['afterCommit'] = [];
   const cutOff = (sessionIds: string[]) => afterCommit.push(() => events.emit('cutOff', sessionIds));
-  const result = await context.db.transaction().execute(async (db) => {
-    const work: Work = { db, now: context.now(), events, beforeCommit: [], afterCommit, cutOff };
-    const outcome = await run(work);
-    for (const finish of work.beforeCommit) await finish();
-    return outcome;
+  const results: Result[] = [];
+  await context.db.transaction().execute(async (db) => {
+    for (const job of jobs) {
+      const work: Work = { db, now: context.now(), events, beforeCommit: [], afterCommit, cutOff };
+      results.push(await job(work));
+      for (const finish of work.beforeCommit) await finish();
+    }
   });
   for (const announce of afterCommit) announce();
-  return result;
+  return results;
 }
+
+export const transact = async <Result>(context: Context, job: Job<Result>) =>
+  (await transactAll(context, [job]))[0] as Result;
 
 /** An update that changes nothing is the row lock that both databases have. */
 export async function lockAccount({ db }: Work, userId: string): Promise<AccountRecord> {

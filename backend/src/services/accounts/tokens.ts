@@ -10,9 +10,17 @@ interface RefreshClaim {
   generation: number;
 }
 
+interface AccessClaim extends Device {
+  expiresAt: number;
+}
+
+const REMEMBERED_TOKENS = 20_000;
+
 /** The readers give undefined for a token that this server did not make, or that has expired. */
 export interface Tokens {
   signAccess(device: Device): Promise<string>;
+  verifyAccess(token: string): Promise<AccessClaim | undefined>;
+  /** Like `verifyAccess`, but checks a token's signature once and not at each of its polls. */
   readAccess(token: string): Promise<Device | undefined>;
   signRefresh(claim: RefreshClaim): string;
   readRefresh(token: string): RefreshClaim | undefined;
@@ -36,6 +44,16 @@ export async function createTokens(
   const signRefresh = ({ sessionId, generation }: RefreshClaim) =>
     `${sessionId}.${generation}.${mac(`refresh ${sessionId} ${generation}`).toString('base64url')}`;
 
+  const verified = new Map<string, AccessClaim>();
+  const verifyAccess = (token: string) =>
+    jwtVerify<{ sub: string; sid: string; exp: number }>(token, accessKey, {
+      algorithms: ['HS256'],
+      currentDate: new Date(now()),
+    }).then(
+      ({ payload }) => ({ userId: payload.sub, sessionId: payload.sid, expiresAt: payload.exp * 1000 }),
+      () => undefined,
+    );
+
   return {
     signAccess: ({ userId, sessionId }) =>
       new SignJWT({ sid: sessionId })
@@ -44,14 +62,15 @@ export async function createTokens(
         .setIssuedAt(Math.floor(now() / 1000))
         .setExpirationTime(Math.ceil(now() / 1000) + accessSeconds)
         .sign(accessKey),
-    readAccess: (token) =>
-      jwtVerify<{ sub: string; sid: string }>(token, accessKey, {
-        algorithms: ['HS256'],
-        currentDate: new Date(now()),
-      }).then(
-        ({ payload }) => ({ userId: payload.sub, sessionId: payload.sid }),
-        () => undefined,
-      ),
+    verifyAccess,
+    async readAccess(token) {
+      const remembered = verified.get(token);
+      if (remembered && remembered.expiresAt > now()) return remembered;
+      const claim = await verifyAccess(token);
+      if (verified.size >= REMEMBERED_TOKENS) verified.clear();
+      if (claim) verified.set(token, claim);
+      return claim;
+    },
     signRefresh,
     readRefresh(token) {
       const [sessionId = '', generation] = token.split('.');

@@ -1,9 +1,8 @@
-import type { PushedRow, PushedTable } from '@family-organizer/household';
+import type { PushedTable } from '@family-organizer/household';
 import { repairRow, type Lookups } from '@family-organizer/household/changes';
 
-import { toPushedRow } from '../../db/records';
+import { rowAsJson, toPushedRow } from '../../db/records';
 import { saveRows } from '../../db/rows';
-import type { StoredRow } from '../../db/schema';
 import { toInstant } from '../../time';
 import type { Ledger } from '../families/ledger';
 
@@ -26,24 +25,23 @@ export async function repairRowsNaming(
   for (let after = 0; ;) {
     const stored = await ledger.db
       .selectFrom(table)
-      .selectAll()
+      .select(rowAsJson(ledger.db, table))
       .where('familyId', '=', ledger.family.id)
       .where('syncedAt', '>', after)
       .where('syncedAt', '<=', until)
       .where(field, 'in', ids)
       .orderBy('syncedAt')
       .limit(CHUNK)
-      .$castTo<StoredRow>()
       .execute();
-    const repaired = stored.flatMap((found) => {
-      const row: PushedRow = toPushedRow(table, found);
+    const rows = stored.map(toPushedRow);
+    const repaired = rows.flatMap((row) => {
       const mended = repairRow(table, row, lookups);
       return mended === row ? [] : [{ ...mended, syncedAt: toInstant(ledger.stamp()) }];
     });
     await saveRows(ledger.db, table, repaired);
     written += repaired.length;
-    const last = stored[CHUNK - 1];
+    const last = rows[CHUNK - 1];
     if (!last) return written;
-    after = last.syncedAt;
+    after = Date.parse(last.syncedAt);
   }
 }

@@ -1,15 +1,21 @@
-import { TABLE_NAMES, type RowsByTable, type TableName } from '@family-organizer/household';
+import { TABLE_NAMES, type TableName } from '@family-organizer/household';
 import { sql } from 'kysely';
 
 import { compiledOnce } from '../../db/compiled';
-import { toFamily, toMember, toMembership, toPushedRow } from '../../db/records';
-import type { Db, FamilyRecord, MembershipRecord, ProfileRecord, StoredRow } from '../../db/schema';
+import { rowAsJson, toFamily, toMember, toMembership } from '../../db/records';
+import type { Db, FamilyRecord, MembershipRecord, ProfileRecord } from '../../db/schema';
 
 export const PAGE_ROWS = 2_000;
-/** Of text in the rows. It ends a page of long notes early. */
-export const PAGE_CHARACTERS = 1_000_000;
+/** It ends a page of long notes early. */
+export const PAGE_CHARACTERS = 1_500_000;
 
-type SyncedRecord = { syncedAt: number };
+/** Rows as JSON text. A table that has none is left out. */
+export type RowTexts = Partial<Record<TableName, string[]>>;
+
+interface RowText {
+  syncedAt: number;
+  json: string;
+}
 
 const inRange = (table: TableName, familyId: string, after: number) =>
   sql`from ${sql.table(table === 'users' ? 'profiles' : table)}
@@ -27,59 +33,56 @@ const selectOutline = compiledOnce((db, familyId: string, after: number) => {
   return { compile: () => outline.compile(db) };
 });
 
-const rangeQuery = (table: TableName) =>
-  compiledOnce((db, familyId: string, after: number, until: number) => ({
-    compile: () =>
-      sql<SyncedRecord>`select * ${inRange(table, familyId, after)} and "syncedAt" <= ${until}`.compile(db),
-  }));
+const PEOPLE = { families: toFamily, users: toMember, memberships: toMembership };
+const isPeople = (table: TableName) => table === 'families' || table === 'users' || table === 'memberships';
 
-const SELECT_RANGE = Object.fromEntries(TABLE_NAMES.map((table) => [table, rangeQuery(table)])) as Record<
+function rangeReader(table: TableName) {
+  const select = compiledOnce((db, familyId: string, after: number, until: number) => {
+    const columns = isPeople(table) ? sql`*` : sql`"syncedAt", ${rowAsJson(db, table)}`;
+    const query = sql`select ${columns} ${inRange(table, familyId, after)} and "syncedAt" <= ${until}`;
+    return { compile: () => query.compile(db) };
+  });
+  return async (...range: Parameters<typeof select>): Promise<RowText[]> => {
+    const found = await select(...range);
+    if (!isPeople(table)) return found as RowText[];
+    return (found as (FamilyRecord & ProfileRecord & MembershipRecord)[]).map((record) => ({
+      syncedAt: record.syncedAt,
+      json: JSON.stringify(PEOPLE[table](record)),
+    }));
+  };
+}
+
+const READ_RANGE = Object.fromEntries(TABLE_NAMES.map((table) => [table, rangeReader(table)])) as Record<
   TableName,
-  ReturnType<typeof rangeQuery>
+  ReturnType<typeof rangeReader>
 >;
-
-function toRow(table: TableName, record: SyncedRecord) {
-  if (table === 'families') return toFamily(record as FamilyRecord);
-  if (table === 'users') return toMember(record as ProfileRecord);
-  if (table === 'memberships') return toMembership(record as MembershipRecord);
-  return toPushedRow(table, record as StoredRow);
-}
-
-function textLength(record: object): number {
-  let length = 0;
-  for (const value of Object.values(record)) if (typeof value === 'string') length += value.length;
-  return length;
-}
-
-export const noRows = () =>
-  Object.fromEntries(TABLE_NAMES.map((table) => [table, []])) as unknown as RowsByTable;
 
 /** A family's next rows in the order that they were written, and the `syncedAt` of the last one. */
 export async function readPage(db: Db, familyId: string, after: number) {
-  const found: { table: TableName; record: SyncedRecord }[] = [];
+  const found: { table: TableName; row: RowText }[] = [];
   for (const { name: table, until } of await selectOutline(db, familyId, after)) {
-    for (const record of await SELECT_RANGE[table](db, familyId, after, until)) found.push({ table, record });
+    for (const row of await READ_RANGE[table](db, familyId, after, until)) found.push({ table, row });
   }
-  found.sort((a, b) => a.record.syncedAt - b.record.syncedAt);
+  found.sort((a, b) => a.row.syncedAt - b.row.syncedAt);
 
-  const changes = noRows();
+  const rows: RowTexts = {};
   let last: number | undefined;
   let characters = 0;
-  for (const { table, record } of found) {
-    (changes[table] as unknown[]).push(toRow(table, record));
-    last = record.syncedAt;
-    characters += textLength(record);
+  for (const { table, row } of found) {
+    (rows[table] ??= []).push(row.json);
+    last = row.syncedAt;
+    characters += row.json.length;
     if (characters >= PAGE_CHARACTERS) break;
   }
-  return { changes, last };
+  return { rows, last };
 }
 
 /** The tables that are never pushed, whole. */
-export async function readPeople(db: Db, familyId: string): Promise<Partial<RowsByTable>> {
-  const tables: Record<string, unknown[]> = {};
-  for (const table of ['families', 'users', 'memberships'] as const) {
-    const records = await SELECT_RANGE[table](db, familyId, 0, Number.MAX_SAFE_INTEGER);
-    tables[table] = records.map((record) => toRow(table, record));
+export async function readPeople(db: Db, familyId: string): Promise<RowTexts> {
+  const rows: RowTexts = {};
+  for (const table of TABLE_NAMES.filter(isPeople)) {
+    const found = await READ_RANGE[table](db, familyId, 0, Number.MAX_SAFE_INTEGER);
+    rows[table] = found.map(({ json }) => json);
   }
-  return tables;
+  return rows;
 }

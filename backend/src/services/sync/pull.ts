@@ -1,4 +1,4 @@
-import type { PullAnswer } from '@family-organizer/household';
+import { TABLE_NAMES, type PullAnswer } from '@family-organizer/household';
 
 import type { Context } from '../../context';
 import { inSnapshot } from '../../db/database';
@@ -6,7 +6,7 @@ import type { Db } from '../../db/schema';
 import { toInstant } from '../../time';
 import { readCaller, type Caller } from '../accounts/sessions';
 import { findEndedMembership } from './membership';
-import { noRows, readPage, readPeople } from './page';
+import { readPage, readPeople, type RowTexts } from './page';
 
 interface PullQuery {
   since?: string;
@@ -15,14 +15,18 @@ interface PullQuery {
   withPeople?: boolean;
 }
 
-const NO_ROWS = noRows();
+type Position = Omit<PullAnswer, 'changes'>;
+
+function answerText(position: Position, rows: RowTexts = {}): string {
+  const tables = TABLE_NAMES.map((table) => `"${table}":[${rows[table]?.join(',') ?? ''}]`);
+  return `{"changes":{${tables.join(',')}},${JSON.stringify(position).slice(1)}`;
+}
 
 const isCurrent = (caller: Caller, { membershipId }: PullQuery) =>
   caller.membershipId !== null && (membershipId === undefined || membershipId === caller.membershipId);
 
 /** The answer for a device that has everything. Its cursor is the family's clock, whatever it sent. */
-const upToDate = ({ membershipId, familyId, epoch, clock }: Caller, now: number): PullAnswer => ({
-  changes: NO_ROWS,
+const upToDate = ({ membershipId, familyId, epoch, clock }: Caller, now: number): Position => ({
   cursor: toInstant(clock ?? 0),
   hasMore: false,
   removed: false,
@@ -33,29 +37,22 @@ const upToDate = ({ membershipId, familyId, epoch, clock }: Caller, now: number)
 });
 
 async function readAnswer(db: Db, caller: Caller, query: PullQuery, after: number, now: number) {
-  const answer = upToDate(caller, now);
+  const position = upToDate(caller, now);
   if (caller.familyId === null || !isCurrent(caller, query)) {
-    const ended = await findEndedMembership(db, caller.userId, query.membershipId);
-    return {
-      ...answer,
-      cursor: toInstant(0),
-      removed: ended !== undefined,
-      membershipId: ended ?? null,
-      familyId: null,
-    };
+    const membershipId = (await findEndedMembership(db, caller.userId, query.membershipId)) ?? null;
+    return answerText({ ...position, cursor: toInstant(0), removed: membershipId !== null, membershipId, familyId: null });
   }
-  const { changes, last } = await readPage(db, caller.familyId, after);
-  if (query.withPeople) Object.assign(changes, await readPeople(db, caller.familyId));
-  if (last === undefined || last === caller.clock) return { ...answer, changes };
-  return { ...answer, changes, cursor: toInstant(last), hasMore: true };
+  const { rows, last } = await readPage(db, caller.familyId, after);
+  if (query.withPeople) Object.assign(rows, await readPeople(db, caller.familyId));
+  const hasMore = last !== undefined && last !== caller.clock;
+  return answerText(hasMore ? { ...position, cursor: toInstant(last), hasMore } : position, rows);
 }
 
-export async function pull({ db, now }: Context, caller: Caller, query: PullQuery): Promise<PullAnswer> {
+/** Gives a `PullAnswer` as JSON text. */
+export async function pull({ db, now }: Context, caller: Caller, query: PullQuery): Promise<string> {
   const after = query.since === undefined ? 0 : Date.parse(query.since);
   const idle = isCurrent(caller, query) && after >= (caller.clock ?? 0) && !query.withPeople;
-  if (idle) return upToDate(caller, now());
+  if (idle) return answerText(upToDate(caller, now()));
   // The caller is read again, so that the membership, the clock and the rows are all of one moment.
-  return inSnapshot(db, async (trx) =>
-    readAnswer(trx, await readCaller(trx, caller.sessionId), query, after, now()),
-  );
+  return inSnapshot(db, async (trx) => readAnswer(trx, await readCaller(trx, caller.sessionId), query, after, now()));
 }

@@ -19,14 +19,15 @@ import { Refusal } from '../../errors';
 import { toInstant } from '../../time';
 import type { Caller } from '../accounts/sessions';
 import { lockAs, type Ledger } from '../families/ledger';
+import { transactWithOthers } from '../sharedCommit';
 import { transact } from '../transaction';
 import { repairRowsNaming } from './cascades';
 import { findApplied, rememberApplied } from './changeIds';
 import { gatherEvidence, perTable, type RowsById } from './evidence';
 import { findEndedMembership } from './membership';
 
-/** Up to this many rows ride along with the nudge, which saves the other devices a request. */
-const ROWS_IN_NUDGE = 10;
+/** The rows of a push this small ride along with the nudge, which saves the other devices a request. */
+const SMALL_PUSH = 10;
 
 type Written = ReturnType<typeof perTable<RowsById>>;
 
@@ -107,7 +108,7 @@ async function applyPush(
   for (const [table, rows] of batches) await saveRows(ledger.db, table, rows);
   await rememberApplied(ledger, newIds);
   const complete = (await cascadeDeletes(ledger, written, court)) === 0;
-  if (complete && entries.length <= ROWS_IN_NUDGE) ledger.changes = Object.fromEntries(batches);
+  if (complete && entries.length <= SMALL_PUSH) ledger.changes = Object.fromEntries(batches);
   return { results, since, cursor: toInstant(ledger.family.clock), complete, serverTime: court.now };
 }
 
@@ -127,8 +128,9 @@ export async function push(
   if (familyId === null) throw new Refusal('not_a_member');
 
   const entries = body.map(readChange);
+  const commit = entries.length <= SMALL_PUSH ? transactWithOthers : transact;
   const attempt = (): Promise<PushAnswer> =>
-    transact(context, async (work) => {
+    commit(context, async (work) => {
       const ledger = await lockAs(work, 'member', familyId, userId);
       if (ledger.members.get(userId)?.membershipId !== membershipId) throw new Refusal('not_a_member');
       return applyPush(ledger, caller, entries);
