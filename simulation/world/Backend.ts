@@ -4,8 +4,8 @@ import type { WireRequest } from '@family-organizer/sync/testing';
 import { decodeJwt } from 'jose';
 import { sql } from 'kysely';
 
-import { toMembership, toPushedRow } from '../../backend/src/db/records';
-import type { StoredRow, Tables } from '../../backend/src/db/schema';
+import { rowAsJson, toMembership, toPushedRow } from '../../backend/src/db/records';
+import type { Tables } from '../../backend/src/db/schema';
 
 export type Snapshot = Awaited<ReturnType<typeof takeSnapshot>>;
 
@@ -88,8 +88,8 @@ export class Backend {
 
   /** Read from the database and not through a pull, which is among the things on trial. */
   async rows(table: PushedTable): Promise<PushedRow[]> {
-    const stored = await this.db.selectFrom(table).selectAll().$castTo<StoredRow>().execute();
-    return stored.map((row) => toPushedRow(table, row));
+    const stored = await this.db.selectFrom(table).select(rowAsJson(this.db, table)).execute();
+    return stored.map(toPushedRow);
   }
 
   async memberships(): Promise<Membership[]> {

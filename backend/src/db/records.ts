@@ -103,7 +103,9 @@ export function rowAsJson(db: Db, table: PushedTable) {
     if (booleans.includes(name)) return as.boolean(column);
     return json.includes(name) ? as.json(column) : column;
   }
-  return sql.raw<string>(as.object(columns.map((name) => `'${name}', ${valueOf(name)}`).join(', '))).as('json');
+  return sql
+    .raw<string>(as.object(columns.map((name) => `'${name}', ${valueOf(name)}`).join(', ')))
+    .as('json');
 }
 
 export const toPushedRow = ({ json }: { json: string }): Synced<PushedRow> => JSON.parse(json);

@@ -138,6 +138,16 @@ onEachDatabase((world) => {
     expect((await ana.call(`DELETE ${path}/members/${other.ben.id}`)).status).toBe(404);
   });
 
+  test('children and newcomers get colours that nobody in the family has', async () => {
+    const { ana, family, path } = await world.casa();
+    const mia = (await ana.ok(`POST ${path}/members`, { displayName: 'Mia' })).user;
+    const cleo = await world.signUp();
+    await cleo.ok('PATCH /account', { avatarColor: mia.avatarColor });
+    await cleo.join(family.inviteCode);
+    expect(new Set((await ana.rows('users')).map(({ avatarColor }) => avatarColor)).size).toBe(4);
+    expect(await ana.row('users', cleo.id)).toMatchObject((await cleo.ok('GET /account')).user);
+  });
+
   test('a full family takes nobody else', async () => {
     const { ana, family, path } = await world.casa();
     for (let count = 2; count < LIMITS.membersPerFamily; count++) {

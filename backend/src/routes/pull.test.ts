@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import { gunzipSync } from 'node:zlib';
 
 import { expect, test } from 'vitest';
@@ -69,9 +70,11 @@ onEachDatabase((world, dialect) => {
   test('fractions and every millisecond come back exactly as they were stored', async () => {
     const { ana } = await world.casa();
     const listId = await ana.add('shoppingLists', { name: 'Market' });
-    const item = (at) => ana.upsert('listItems', randomUUID(), { listId, name: '"\\\u2028', quantity: 0.1 * at + 1 / at ** 3 });
+    const item = (at) =>
+      ana.upsert('listItems', randomUUID(), { listId, name: '"\\\u2028', quantity: 0.1 * at + 1 / at ** 3 });
     const results = [];
-    for (const start of [1, 501]) results.push(...(await ana.push(...Array.from({ length: 500 }, (_, at) => item(start + at)))));
+    for (const start of [1, 501])
+      results.push(...(await ana.push(...Array.from({ length: 500 }, (_, at) => item(start + at)))));
     expect(await ana.rows('listItems')).toEqual(results.map(({ row }) => row));
   });
 
@@ -105,6 +108,8 @@ onEachDatabase((world, dialect) => {
       const { changes, cursor } = await ben.pull({ since });
       seen.push(...changes.tasks);
       since = cursor;
+      // An injected request never yields to the event loop, as one over a network does.
+      await setImmediate();
     }
     await writers;
     expect(seen).toHaveLength(60);

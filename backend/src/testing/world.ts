@@ -17,7 +17,8 @@ function holdAnswersToSchemas(app: FastifyInstance): void {
   app.addHook('onSend', async (request, reply, payload) => {
     const schemas = request.routeOptions.schema?.response as Record<string, z.ZodType> | undefined;
     const schema = schemas?.[reply.statusCode] ?? schemas?.default;
-    if (schema && typeof payload === 'string') deepStrictEqual(JSON.parse(payload), schema.parse(JSON.parse(payload)));
+    if (schema && typeof payload === 'string')
+      deepStrictEqual(JSON.parse(payload), schema.parse(JSON.parse(payload)));
     return payload;
   });
 }

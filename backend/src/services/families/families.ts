@@ -5,12 +5,13 @@ import type { z } from 'zod';
 
 import type { Context } from '../../context';
 import { toFamily, toMembership, toUser } from '../../db/records';
+import type { AccountRecord } from '../../db/schema';
 import { Refusal } from '../../errors';
 import { toInstant } from '../../time';
 import { lockAccount, transact } from '../transaction';
 import { admits, findInvitation, newInvitation, renewInvitation } from './invitations';
 import { activeMembership, lockAs, lockFamily, updateFamily, type Ledger } from './ledger';
-import { enrol } from './profiles';
+import { distinctColor, enrol } from './profiles';
 
 export function createFamily(
   context: Context,
@@ -43,6 +44,13 @@ export async function previewInvitation(context: Context, code: string): Promise
   return { familyName: family.name };
 }
 
+/** A newcomer whose colour someone here already has gets another. */
+async function welcome(ledger: Ledger, account: AccountRecord) {
+  const avatarColor = await distinctColor(ledger, account.avatarColor);
+  await ledger.db.updateTable('accounts').set({ avatarColor }).where('id', '=', account.id).execute();
+  return enrol(ledger, toUser({ ...account, avatarColor }), 'member');
+}
+
 export async function joinFamily(context: Context, userId: string, code: string): Promise<JoinAnswer> {
   const invited = await findInvitation(context, code);
   if (!invited) throw new Refusal('invalid_code');
@@ -51,8 +59,7 @@ export async function joinFamily(context: Context, userId: string, code: string)
     const ledger = await lockFamily(work, invited.id);
     // The code may have been renewed while this waited for the lock.
     if (!ledger || !admits(ledger.family, code, work.now)) throw new Refusal('invalid_code');
-    const membership =
-      (await activeMembership(work.db, userId)) ?? (await enrol(ledger, toUser(account), 'member'));
+    const membership = (await activeMembership(work.db, userId)) ?? (await welcome(ledger, account));
     if (membership.familyId !== invited.id) throw new Refusal('already_in_family');
     return { family: toFamily(ledger.family), membership: toMembership(membership) };
   });

@@ -1,11 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import {
-  AVATAR_COLORS,
-  type addChildBody,
-  type MemberAnswer,
-  type updateMemberBody,
-} from '@family-organizer/household';
+import { type addChildBody, type MemberAnswer, type updateMemberBody } from '@family-organizer/household';
 import type { z } from 'zod';
 
 import type { Context } from '../../context';
@@ -15,7 +10,7 @@ import { toInstant } from '../../time';
 import { asAdmin, type FamilyRequest } from './families';
 import { isOnlyAdmin } from './leaving';
 import type { Ledger } from './ledger';
-import { enrol, readProfile, updateMembership, updateProfile } from './profiles';
+import { distinctColor, enrol, readProfile, updateMembership, updateProfile } from './profiles';
 import { readStandings } from './standings';
 
 async function memberAnswer(ledger: Ledger, userId: string): Promise<MemberAnswer> {
@@ -29,23 +24,12 @@ async function memberAnswer(ledger: Ledger, userId: string): Promise<MemberAnswe
   return { user: toMember(await readProfile(ledger, userId)), membership: toMembership(membership) };
 }
 
-/** From the end of the palette, since accounts take theirs from the start. */
-async function unusedColor({ db, family }: Ledger): Promise<string> {
-  const profiles = await db
-    .selectFrom('profiles')
-    .select('avatarColor')
-    .where('familyId', '=', family.id)
-    .execute();
-  const uses = (color: string) => profiles.filter(({ avatarColor }) => avatarColor === color).length;
-  return AVATAR_COLORS.reduce((best, color) => (uses(color) <= uses(best) ? color : best));
-}
-
 export function addChild(context: Context, request: FamilyRequest, body: z.output<typeof addChildBody>) {
   const { id = randomUUID(), displayName } = body;
   return asAdmin(context, request, async (ledger) => {
     const standing = (await readStandings(ledger, [id])).get(id);
     if (standing === undefined) {
-      const avatarColor = await unusedColor(ledger);
+      const avatarColor = await distinctColor(ledger);
       const createdAt = toInstant(ledger.now);
       await enrol(
         ledger,

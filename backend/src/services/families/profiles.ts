@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { LIMITS, type Role, type User } from '@family-organizer/household';
+import { AVATAR_COLORS, LIMITS, type Role, type User } from '@family-organizer/household';
 
 import type { MembershipRecord, ProfileRecord } from '../../db/schema';
 import { Refusal } from '../../errors';
@@ -29,6 +29,18 @@ export const updateMembership = (ledger: Ledger, membershipId: string, values: P
     .set({ ...values, syncedAt: ledger.stamp() })
     .where('id', '=', membershipId)
     .execute();
+
+/** The colour that the fewest present members have, and the preferred one among equals. */
+export async function distinctColor({ db, family, members }: Ledger, preferred: string = AVATAR_COLORS[0]) {
+  const profiles = await db
+    .selectFrom('profiles')
+    .select(['id', 'avatarColor'])
+    .where('familyId', '=', family.id)
+    .execute();
+  const uses = (color: string) =>
+    profiles.filter(({ id, avatarColor }) => members.has(id) && avatarColor === color).length;
+  return AVATAR_COLORS.reduce((best, color) => (uses(color) < uses(best) ? color : best), preferred);
+}
 
 /** Someone who comes back gets a new membership, so a device that still holds the old one starts afresh. */
 export async function enrol(ledger: Ledger, user: User, role: Role): Promise<MembershipRecord> {

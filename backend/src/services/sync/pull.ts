@@ -40,7 +40,13 @@ async function readAnswer(db: Db, caller: Caller, query: PullQuery, after: numbe
   const position = upToDate(caller, now);
   if (caller.familyId === null || !isCurrent(caller, query)) {
     const membershipId = (await findEndedMembership(db, caller.userId, query.membershipId)) ?? null;
-    return answerText({ ...position, cursor: toInstant(0), removed: membershipId !== null, membershipId, familyId: null });
+    return answerText({
+      ...position,
+      cursor: toInstant(0),
+      removed: membershipId !== null,
+      membershipId,
+      familyId: null,
+    });
   }
   const { rows, last } = await readPage(db, caller.familyId, after);
   if (query.withPeople) Object.assign(rows, await readPeople(db, caller.familyId));
@@ -54,5 +60,7 @@ export async function pull({ db, now }: Context, caller: Caller, query: PullQuer
   const idle = isCurrent(caller, query) && after >= (caller.clock ?? 0) && !query.withPeople;
   if (idle) return answerText(upToDate(caller, now()));
   // The caller is read again, so that the membership, the clock and the rows are all of one moment.
-  return inSnapshot(db, async (trx) => readAnswer(trx, await readCaller(trx, caller.sessionId), query, after, now()));
+  return inSnapshot(db, async (trx) =>
+    readAnswer(trx, await readCaller(trx, caller.sessionId), query, after, now()),
+  );
 }
