@@ -33,6 +33,10 @@ function SyncSheet() {
   const { t } = useTranslation();
   const replica = useReplica();
   const situation = useSyncStatus(situationOf);
+  const revived = useSyncStatus((status) => status.revivedUserIds);
+  const names = revived
+    .map((id) => replica.rows.get('users', id)?.displayName ?? t('common.someone'))
+    .join(', ');
   const today = useToday();
   const [trying, setTrying] = useState(false);
 
@@ -63,7 +67,7 @@ function SyncSheet() {
       }
     >
       <Text>
-        {t(`sync.situations.${situation}.message`)} {lastSync()}
+        {t(`sync.situations.${situation}.message`, { names })} {lastSync()}
       </Text>
       <SetbackList />
       <WaitingList />
