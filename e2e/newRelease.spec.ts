@@ -76,3 +76,15 @@ test('a new release waits for a half-typed field, and keeps the queue and the of
   await expectSynced(page);
   expect(await ana.rows('listItems')).toMatchObject([{ name: 'Milk', bought: true }]);
 });
+
+test('one reload is enough to get a new release', async ({ startOwnServer, openPhone }, testInfo) => {
+  const server = await startOwnServer();
+  const page = await openPhone(undefined, { baseURL: server.url });
+  const folder = testInfo.outputPath('release');
+  await writeNextRelease(folder);
+  await server.restart({ WEB_DIR: folder });
+
+  await page.reload({ waitUntil: 'commit' });
+  await expect(newScripts(page).first()).toBeAttached();
+  await expect(page.getByLabel('Email', { exact: true })).toBeVisible();
+});

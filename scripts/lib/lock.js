@@ -1,11 +1,15 @@
-import { mkdirSync, readdirSync, rmSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { mkdirSync, readdirSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { uptime } from 'node:os';
+import { basename, join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-/** @param {string} pid */
-function isRunning(pid) {
+/**
+ * A claim from before the machine started may name a process that has nothing to do with it.
+ * @param {string} claim
+ */
+function isAlive(claim) {
   try {
-    return process.kill(Number(pid), 0);
+    return statSync(claim).mtimeMs > Date.now() - uptime() * 1000 && process.kill(Number(basename(claim)), 0);
   } catch {
     return false;
   }
@@ -19,19 +23,27 @@ function isRunning(pid) {
  * @param {() => Promise<void>} work
  */
 export async function withLock(folder, work) {
-  const me = String(process.pid);
+  const mine = join(folder, String(process.pid));
+  const othersClaims = () =>
+    readdirSync(folder)
+      .map((pid) => join(folder, pid))
+      .filter((claim) => claim !== mine);
+  const withdraw = () => rmSync(mine, { force: true });
+
   mkdirSync(folder, { recursive: true });
   for (let tries = 0; ; tries++) {
-    writeFileSync(join(folder, me), '');
-    const rival = readdirSync(folder).find((pid) => pid !== me && isRunning(pid));
+    writeFileSync(mine, '');
+    const rival = othersClaims().find(isAlive);
     if (!rival) break;
-    rmSync(join(folder, me));
-    if (tries === 3) console.error(`Waiting for process ${rival}, which holds ${folder}…`);
+    withdraw();
+    if (tries === 3) console.error(`Waiting for process ${basename(rival)}, which holds ${folder}…`);
     await sleep(100 + Math.random() * 400);
   }
+  process.once('exit', withdraw);
   try {
     await work();
   } finally {
-    rmSync(join(folder, me), { force: true });
+    process.off('exit', withdraw);
+    withdraw();
   }
 }

@@ -69,3 +69,12 @@ test('a process that was killed while building blocks nobody', async () => {
   await makeIfStale(step, make);
   expect(make).toHaveBeenCalledTimes(1);
 });
+
+test('a claim from before a power cut blocks nobody, even if its process id is in use again', async () => {
+  const { file, step, make } = project();
+  mkdirSync(file('stamp.lock'));
+  writeFileSync(file(`stamp.lock/${process.ppid}`), '');
+  utimesSync(file(`stamp.lock/${process.ppid}`), 0, 0);
+  await makeIfStale(step, make);
+  expect(make).toHaveBeenCalledTimes(1);
+});
