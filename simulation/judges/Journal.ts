@@ -125,6 +125,8 @@ export class Journal {
       const shown = replica.rows.get(change.table, change.rowId);
       // Its row may never have been made, or have gone for good with its category.
       if (!change.creates && (!shown || (shown.deletedAt && change.table === 'budgetCategories'))) continue;
+      // A restore can bring back a later write than the last that the server took.
+      if (shown && answers.length > 0 && Date.parse(shown.updatedAt) > written!) continue;
       const onScreen =
         change.op === 'delete'
           ? shown?.deletedAt

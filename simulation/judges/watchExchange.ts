@@ -49,7 +49,7 @@ export async function watchExchange(
   }
   // From here on the device may begin to wipe itself, and a crash can hide that it did.
   const { replica } = app;
-  const left = status === 204 && request.path.endsWith(`/members/${replica?.userId}`);
+  const left = status === 204 && request.path === `/families/${replica?.familyId}/members/${replica?.userId}`;
   const toldRemoved = request.query.membershipId && status === 200 && body.includes('"removed":true');
   if (replica && left) world.journal.recordWipe(app.phone, replica.membershipId);
   if (toldRemoved) world.journal.recordWipe(app.phone, request.query.membershipId!);
