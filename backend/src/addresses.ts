@@ -19,7 +19,7 @@ export const lanAddress = () =>
 export const everyInterface = () =>
   interfaceAddresses().some(({ family }) => family === 'IPv6') ? '::' : '0.0.0.0';
 
-export const isLoopback = (host: string) => /^(localhost|127\.[\d.]+|\[?::1\]?)$/i.test(host);
+export const isLoopback = (host: string) => /^(localhost|(::ffff:)?127\.[\d.]+|\[?::1\]?)$/i.test(host);
 
 const urlOf = (host: string, port: number) => `http://${isIPv6(host) ? `[${host}]` : host}:${port}`;
 

@@ -9,9 +9,14 @@ import { invitationRequired } from '../services/accounts/signIn';
 import { answers } from './answers';
 import type { AddRoute } from './route';
 
-/** An invitation made at localhost would be of no use on any other device. */
-function lanUrlFor({ hostname, socket }: FastifyRequest, { settings }: Context): string | undefined {
-  return isLoopback(hostname) && socket.localPort ? addressesOf(settings, socket.localPort).lan : undefined;
+/**
+ * An invitation made at localhost would be of no use on any other device. Behind a proxy or in a container the
+ * machine's own address is no better, so it is offered only to a caller on this very machine.
+ */
+function lanUrlFor({ hostname, headers, socket }: FastifyRequest, { settings }: Context): string | undefined {
+  const direct =
+    isLoopback(hostname) && isLoopback(socket.remoteAddress ?? '') && !headers['x-forwarded-for'];
+  return direct && socket.localPort ? addressesOf(settings, socket.localPort).lan : undefined;
 }
 
 export function serverRoutes(route: AddRoute, context: Context): void {
