@@ -151,6 +151,9 @@ test('a server that is by invitation only asks for the code once, and not of tho
 
   await button(page, 'Not now').click();
   await button(page, 'Account and settings').click();
+  await page.reload();
+  await button(page, 'Back').click();
+  await button(page, 'Account and settings').click();
   await button(page, 'Sign out').click();
   await signIn(page, ana);
   await expectSynced(page);

@@ -11,6 +11,7 @@ import { openSheet } from '@/components/sheets/stack';
 import { Text } from '@/components/Text';
 import { useClient, useClientState } from '@/hooks/useClient';
 import { useForm } from '@/hooks/useForm';
+import type { ScreenProps } from '@/navigation/routes';
 import { hostOf } from '@/screens/auth/pendingInvitation';
 import { useServerInfo } from '@/screens/auth/useServerInfo';
 
@@ -33,13 +34,20 @@ function useSignInMethods() {
   return { hasPassword: answer?.hasPassword ?? true, appleLinked: answer?.appleLinked, reload };
 }
 
-export function SettingsScreen() {
+export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { t } = useTranslation();
   const client = useClient();
   const state = useClientState();
   const { hasPassword, appleLinked, reload } = useSignInMethods();
   const server = useServerInfo('user' in state ? state.serverUrl : null);
   const leaving = useForm({});
+
+  // A reload puts the tabs under this screen. Someone with no family has none, and needs a way back too.
+  useEffect(() => {
+    if (state.phase === 'noFamily' && !navigation.canGoBack())
+      navigation.reset({ index: 1, routes: [{ name: 'FamilySetup' }, { name: 'Settings' }] });
+  }, [state.phase, navigation]);
+
   if (!('user' in state)) return null;
   const { user } = state;
 

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { CardSlice } from '@/components/Card';
@@ -15,8 +15,12 @@ import { space } from '@/theme';
 import { MemberSheet } from './MemberSheet';
 import { useOpenTasks } from './openTasks';
 
+/** With less room than this, as with large text, the role drops under the name. */
+const NAME_WIDTH = 88;
+
 export function MemberRow({ member, first, last }: { member: Member; first: boolean; last: boolean }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { user, membership } = member;
   const count = useOpenTasks(user.id).length;
   const name =
@@ -34,10 +38,8 @@ export function MemberRow({ member, first, last }: { member: Member; first: bool
       >
         <Avatar user={user} />
         <View style={styles.middle}>
-          <View style={styles.words}>
-            <Text variant="row" numberOfLines={2}>
-              {name}
-            </Text>
+          <View style={[styles.words, { flexBasis: NAME_WIDTH * fontScale }]}>
+            <Text variant="row">{name}</Text>
             <Text variant="caption">{details.join(' · ')}</Text>
           </View>
           <Pill label={role} tone={membership.role === 'admin' ? 'warning' : 'neutral'} />
@@ -57,7 +59,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  // With large text the role drops under the name instead of squeezing it.
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 88 },
+  words: { flexGrow: 1, flexShrink: 1 },
 });

@@ -57,6 +57,13 @@ function OpenTasks({ userId }: { userId: string }) {
   const close = useCloseSheet();
   const tasks = useOpenTasks(userId);
   const more = tasks.length - TASKS_SHOWN;
+  if (tasks.length === 0) {
+    return (
+      <Text color="quiet" style={styles.none}>
+        {t('family.noOpenTasks')}
+      </Text>
+    );
+  }
 
   function open(task: Task) {
     close();
@@ -66,9 +73,7 @@ function OpenTasks({ userId }: { userId: string }) {
   return (
     <>
       <View style={styles.summary}>
-        <SectionHeader
-          title={tasks.length > 0 ? t('family.openTasks', { count: tasks.length }) : t('family.noOpenTasks')}
-        />
+        <SectionHeader title={t('family.openTasks', { count: tasks.length })} />
       </View>
       {tasks.slice(0, TASKS_SHOWN).map((task) => (
         <MenuRow
@@ -131,5 +136,6 @@ function AdminActions({ user, membership }: Member) {
 
 const styles = StyleSheet.create({
   summary: { paddingHorizontal: space.md },
+  none: { paddingHorizontal: space.lg, paddingTop: space.lg },
   more: { paddingHorizontal: space.lg },
 });
