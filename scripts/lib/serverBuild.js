@@ -24,6 +24,10 @@ export function buildServer() {
       format: 'esm',
       target: 'node20',
       external: ['better-sqlite3', '@node-rs/argon2'],
+      // Node keeps the source in memory, at two bytes a character if a comment is not ASCII. Names stay as they are.
+      minifyWhitespace: true,
+      lineLimit: 200,
+      legalComments: 'none',
       banner: { js: HEADER },
     });
   });
