@@ -8,7 +8,7 @@ import {
   type Question,
   type Shopper,
 } from '@family-organizer/household/shopping';
-import type { Committed, Replica } from '@family-organizer/sync';
+import type { Committed, Replica, ShownRows } from '@family-organizer/sync';
 import { t } from 'i18next';
 
 import { confirm } from '@/components/sheets/ask';
@@ -24,7 +24,7 @@ export function answerLabel(question: Question): string {
   return t(question.summed ? 'lists.question.increase' : 'lists.question.addBeside', { amount });
 }
 
-function wordQuestion(question: Question, { rows, now }: Shopper) {
+function wordQuestion(question: Question, rows: ShownRows, now: string) {
   const { name, amounts, first } = question.line;
   const label = answerLabel(question);
   if (question.kind === 'justBought') {
@@ -53,7 +53,7 @@ export async function carryOut(
       const committed = replica.commit(plan.edits);
       return onDone?.(committed);
     }
-    if (!(await confirm({ ...wordQuestion(plan, shopper), kind: 'primary' }))) return;
+    if (!(await confirm({ ...wordQuestion(plan, replica.rows, shopper.now), kind: 'primary' }))) return;
     agreedTo = answerLabel(plan);
   }
 }

@@ -5,10 +5,11 @@ import {
   recentPurchase,
   type Amount,
   type EntryProblem,
-  type ShoppingRows,
 } from '@family-organizer/household/shopping';
+import type { ShownRows } from '@family-organizer/sync';
 import { t } from 'i18next';
 
+import { shortNameOf } from '@/hooks/useShortName';
 import { deviceLocale, momentInWords } from '@/i18n/formats';
 
 // No grouping, because "1,000" would not be read back if it were typed.
@@ -31,16 +32,16 @@ export function amountLabel(amounts: readonly Amount[]): string | undefined {
 export const joinParts = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
 
-export const nameOfMember = (rows: ShoppingRows, userId: string | null) =>
-  rows.get('users', userId ?? '')?.displayName ?? t('common.someone');
+export const nameOfMember = (rows: ShownRows, userId: string | null) =>
+  shortNameOf(rows, userId) ?? t('common.someone');
 
 /** "Bought by Ben · 10:42" */
-export const purchaseInWords = (rows: ShoppingRows, by: string | null, at: string | null, today: string) =>
+export const purchaseInWords = (rows: ShownRows, by: string | null, at: string | null, today: string) =>
   joinParts(t('lists.item.boughtBy', { name: nameOfMember(rows, by) }), at && momentInWords(at, today));
 
 /** The warning that someone else has bought this in the last day. */
 export function purchaseWarning(
-  rows: ShoppingRows,
+  rows: ShownRows,
   key: string,
   { userId, now }: { userId: string; now: string },
 ) {
@@ -50,7 +51,7 @@ export function purchaseWarning(
   return joinParts(warning, momentInWords(purchase.at, dayOf(now)));
 }
 
-export function otherListsHint(rows: ShoppingRows, listId: string, key: string) {
+export function otherListsHint(rows: ShownRows, listId: string, key: string) {
   const lists = otherListsWaiting(rows, listId, key);
   return lists.length > 0 ? t('lists.item.alsoOn', { lists: lists.join(', ') }) : undefined;
 }
