@@ -73,6 +73,14 @@ export class Referee {
     return next?.stamp;
   }
 
+  /** A deleted category takes its expenses with it once the whole push has been judged. */
+  finishPush() {
+    for (const row of this.rows.values()) {
+      const category = this.rows.get(row.fields.categoryId as string);
+      if (category?.deleted && !row.deleted) this.rows.set(row.rowId, { ...row, deleted: true });
+    }
+  }
+
   /** `rows` is all that the server holds. */
   compareAll(rows: readonly PushedRow[]) {
     for (const row of rows) this.compare(row, 'the server holds the winners');
@@ -114,16 +122,10 @@ export class Referee {
     const fields: Record<string, unknown> = { ...row?.fields, ...Object.fromEntries(given) };
     if (table === 'expenses') fields.categoryId = parentId ?? fields.categoryId;
     const orphaned = table === 'expenses' && this.rows.get(fields.categoryId as string)!.deleted;
-    if (table === 'budgetCategories' && deletes) this.deleteExpensesOf(rowId);
+    
     return {
       status: 'applied',
       next: { familyId, table, rowId, stamp, deleted: deletes || orphaned, fields },
     };
-  }
-
-  private deleteExpensesOf(categoryId: string) {
-    for (const row of this.rows.values()) {
-      if (row.fields.categoryId === categoryId) this.rows.set(row.rowId, { ...row, deleted: true });
-    }
   }
 }

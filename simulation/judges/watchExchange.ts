@@ -28,6 +28,7 @@ async function checkPush(world: World, app: App, request: WireRequest, { results
     world.note(`change ${result.status}`, () => `${app.name} ${JSON.stringify(change)}`);
     world.journal.recordAnswer(change, result, world.referee.judge(sender.familyId, change, result));
   });
+  world.referee.finishPush();
 }
 
 /** Sees each request at the moment that the server answers it, whether or not the answer will arrive. */
