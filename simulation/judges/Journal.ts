@@ -14,7 +14,7 @@ export interface Entry {
   /** When the engine said that it was in storage. */
   savedAt?: number;
   answers: ChangeResult[];
-  /** The stamp under which the server last wrote it. */
+  /** The stamp under which the server first wrote it. */
   written?: number;
   /** The device's copy of the family was wiped after the change was made. */
   wiped?: boolean;
@@ -68,7 +68,7 @@ export class Journal {
     const entry = this.entries.get(change.id!);
     if (!entry) return this.world.note('row given back after a restore');
     entry.answers.push(result);
-    entry.written = written ?? entry.written;
+    entry.written ??= written;
   }
 
   recordWipe(phone: Phone, membershipId: string) {

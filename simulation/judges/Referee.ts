@@ -122,7 +122,7 @@ export class Referee {
     const fields: Record<string, unknown> = { ...row?.fields, ...Object.fromEntries(given) };
     if (table === 'expenses') fields.categoryId = parentId ?? fields.categoryId;
     const orphaned = table === 'expenses' && this.rows.get(fields.categoryId as string)!.deleted;
-    
+
     return {
       status: 'applied',
       next: { familyId, table, rowId, stamp, deleted: deletes || orphaned, fields },

@@ -90,6 +90,7 @@ function checkEntry(world: World, entry: Entry, isLastOfRow: boolean) {
   )
     return;
   const row = referee.row(change.rowId);
+  if (change.ifAbsent && row) return;
   const goneForGood = change.table === 'budgetCategories' && row?.deleted;
   const forgottenDelete = change.op === 'delete' && !row;
   world.check(

@@ -107,7 +107,8 @@ export class Ledger {
 
   /** Takes in what other tabs have stored. */
   async catchUp() {
-    const news = await this.store.news(() => this.copy.epoch);
+    const scan = await this.store.scan();
+    const news = this.store.newsIn(scan, this.copy.epoch);
     const changed: RowRef[] = [];
     for (const delivery of news.deliveries) this.copy.merge(delivery, changed);
     const gone = new Set(news.goneActions);

@@ -39,6 +39,7 @@ export class ReplicaStore {
   private readonly actionLane: WriteLane;
   private readonly lane: WriteLane;
   private readonly unsaved = new Map<string, NewRecord>();
+  private readonly sentByOthers: string[] = [];
   private mayTidy = true;
 
   constructor(
@@ -68,15 +69,19 @@ export class ReplicaStore {
     };
   }
 
-  /** What other tabs have stored and removed. */
-  async news(epoch: () => string | null) {
-    const { found, gone } = await this.shelf.scan();
-    const { deliveries, missedRows } = this.log.absorb(ofKind(found, 'rows'), gone, epoch());
+  scan() {
+    return this.shelf.scan();
+  }
+
+  /** What a scan says that other tabs have stored and removed. Its rows must be merged in the same step. */
+  newsIn({ found, gone }: Awaited<ReturnType<Shelf['scan']>>, epoch: string | null) {
+    const { deliveries, missedRows } = this.log.absorb(ofKind(found, 'rows'), gone, epoch);
+    this.sentByOthers.push(...idsOfKind(gone, 'action'));
     return {
       ...queueIn(found),
       deliveries,
       // An action whose outcome this tab has not seen stays on its screen. Sending it again does no harm.
-      goneActions: missedRows ? [] : idsOfKind(gone, 'action'),
+      goneActions: missedRows ? [] : this.sentByOthers.splice(0),
       goneSetbacks: idsOfKind(gone, 'setback'),
     };
   }

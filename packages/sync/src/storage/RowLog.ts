@@ -19,8 +19,8 @@ export class RowLog {
   private readonly entries = new Map<string, Entry>();
   /** Records that count for nothing and wait to be removed. */
   private readonly void = new Set<string>();
-  /** The epoch of each record that a tab on the other side of a restore has written. */
-  private readonly foreign = new Map<string, string>();
+  /** Records from a tab on the other side of a restore. They wait until both tabs are in one epoch. */
+  private readonly foreign = new Map<string, RowRecord>();
 
   constructor(
     private readonly shelf: Shelf,
@@ -49,12 +49,10 @@ export class RowLog {
       this.entries.delete(name);
       this.foreign.delete(name);
     }
-    const deliveries = found.map(decodeRows).flatMap((record) => {
-      if (record.epoch === epoch) return record.whole ? this.track(record) : [];
-      if (record.epoch) this.foreign.set(record.name, record.epoch);
-      return [];
-    });
-    return { deliveries, missedRows: [...this.foreign.values()].some((other) => other !== epoch) };
+    for (const record of found.map(decodeRows)) if (record.whole) this.foreign.set(record.name, record);
+    const ours = [...this.foreign.values()].filter((record) => record.epoch === epoch);
+    for (const { name } of ours) this.foreign.delete(name);
+    return { deliveries: ours.flatMap((record) => this.track(record)), missedRows: this.foreign.size > 0 };
   }
 
   /** The name is chosen once, so that a write that is tried again leaves nothing behind. */
