@@ -3,7 +3,11 @@ import { io } from 'socket.io-client';
 import { onTestFinished } from 'vitest';
 
 /** A connected socket that collects its nudges, and is closed when the test ends. */
-export async function listenForNudges(url: string, token: unknown) {
+export async function listenForNudges(
+  url: string,
+  token: unknown,
+  isNews: (nudge: FamilyNudge) => boolean = () => true,
+) {
   const socket = io(url, {
     transports: ['websocket'],
     auth: { token },
@@ -12,7 +16,7 @@ export async function listenForNudges(url: string, token: unknown) {
   });
   onTestFinished(() => void socket.close());
   const nudges: FamilyNudge[] = [];
-  socket.on(FAMILY_CHANGED, (nudge) => nudges.push(nudge));
+  socket.on(FAMILY_CHANGED, (nudge) => isNews(nudge) && nudges.push(nudge));
   await new Promise<void>((resolve, reject) => socket.once('connect', resolve).once('connect_error', reject));
   return { socket, nudges };
 }

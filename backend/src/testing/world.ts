@@ -55,7 +55,15 @@ async function createWorld(dialect: DialectName, env: Environment = {}) {
     logs,
     send,
     signUp,
-    listenAs: (person: Person) => listenForNudges(url, person.session.accessToken),
+    /** Hears only what happens from now on. On PostgreSQL an earlier nudge may still be on its way. */
+    async listenAs(person: Person) {
+      const { familyId, cursor } = await person.pull();
+      return listenForNudges(
+        url,
+        person.session.accessToken,
+        (nudge) => nudge.familyId !== familyId || nudge.cursor > cursor,
+      );
+    },
     /** Ana is the admin and Ben a member. `path` is the family's address. */
     async casa() {
       const [ana, ben] = [await signUp('Ana'), await signUp('Ben')];
