@@ -34,7 +34,7 @@ export async function apiRoutes(app: FastifyInstance, { context }: { context: Co
     await versioned.register(async (compressed) => {
       await compressed.register(compress, {
         encodings: ['gzip'],
-        zlibOptions: { level: constants.Z_BEST_SPEED },
+        zlibOptions: { level: constants.Z_BEST_SPEED, chunkSize: 128 * 1024 },
         threshold: 4096,
         globalDecompression: false,
       });

@@ -6,24 +6,19 @@ import { rowAsJson, toFamily, toMember, toMembership } from '../../db/records';
 import type { Db, FamilyRecord, MembershipRecord, ProfileRecord } from '../../db/schema';
 
 export const PAGE_ROWS = 2_000;
-/** It ends a page of long notes early. */
+/** A page of long notes that would pass it is read again with fewer rows. */
 export const PAGE_CHARACTERS = 1_500_000;
 
-/** Rows as JSON text. A table that has none is left out. */
-export type RowTexts = Partial<Record<TableName, string[]>>;
-
-interface RowText {
-  syncedAt: number;
-  json: string;
-}
+/** Rows as JSON, with commas between them. A table that has none is left out. */
+export type RowTexts = Partial<Record<TableName, string>>;
 
 const inRange = (table: TableName, familyId: string, after: number) =>
   sql`from ${sql.table(table === 'users' ? 'profiles' : table)}
     where ${sql.ref(table === 'families' ? 'id' : 'familyId')} = ${familyId} and "syncedAt" > ${after}`;
 
 /** Which tables the next page draws on and where it ends in each, from the indexes alone. */
-const selectOutline = compiledOnce((db, familyId: string, after: number) => {
-  const firstStamps = sql`order by "syncedAt" limit ${sql.lit(PAGE_ROWS)}`;
+const selectOutline = compiledOnce((db, familyId: string, after: number, limit: number) => {
+  const firstStamps = sql`order by "syncedAt" limit ${limit}`;
   const heads = TABLE_NAMES.map(
     (table) => sql`select * from (select ${sql.lit(table)} as name, "syncedAt"
       ${inRange(table, familyId, after)} ${firstStamps}) as ${sql.id(`${table}Head`)}`,
@@ -38,17 +33,17 @@ const isPeople = (table: TableName) => table === 'families' || table === 'users'
 
 function rangeReader(table: TableName) {
   const select = compiledOnce((db, familyId: string, after: number, until: number) => {
-    const columns = isPeople(table) ? sql`*` : sql`"syncedAt", ${rowAsJson(db, table)}`;
-    const query = sql`select ${columns} ${inRange(table, familyId, after)} and "syncedAt" <= ${until}`;
+    const range = sql`${inRange(table, familyId, after)} and "syncedAt" <= ${until} order by "syncedAt"`;
+    const query = isPeople(table)
+      ? sql`select * ${range}`
+      : sql`select string_agg(json, ',') as json from (select ${rowAsJson(db, table)} ${range}) as found`;
     return { compile: () => query.compile(db) };
   });
-  return async (...range: Parameters<typeof select>): Promise<RowText[]> => {
+  return async (...range: Parameters<typeof select>): Promise<string> => {
     const found = await select(...range);
-    if (!isPeople(table)) return found as RowText[];
-    return (found as (FamilyRecord & ProfileRecord & MembershipRecord)[]).map((record) => ({
-      syncedAt: record.syncedAt,
-      json: JSON.stringify(PEOPLE[table](record)),
-    }));
+    if (!isPeople(table)) return (found[0] as { json: string }).json;
+    const records = found as (FamilyRecord & ProfileRecord & MembershipRecord)[];
+    return records.map((record) => JSON.stringify(PEOPLE[table](record))).join(',');
   };
 }
 
@@ -57,32 +52,30 @@ const READ_RANGE = Object.fromEntries(TABLE_NAMES.map((table) => [table, rangeRe
   ReturnType<typeof rangeReader>
 >;
 
-/** A family's next rows in the order that they were written, and the `syncedAt` of the last one. */
-export async function readPage(db: Db, familyId: string, after: number) {
-  const found: { table: TableName; row: RowText }[] = [];
-  for (const { name: table, until } of await selectOutline(db, familyId, after)) {
-    for (const row of await READ_RANGE[table](db, familyId, after, until)) found.push({ table, row });
-  }
-  found.sort((a, b) => a.row.syncedAt - b.row.syncedAt);
-
+/** A family's next rows, and the `syncedAt` of the last one. */
+export async function readPage(
+  db: Db,
+  familyId: string,
+  after: number,
+  limit = PAGE_ROWS,
+): Promise<{ rows: RowTexts; last?: number }> {
   const rows: RowTexts = {};
   let last: number | undefined;
   let characters = 0;
-  for (const { table, row } of found) {
-    (rows[table] ??= []).push(row.json);
-    last = row.syncedAt;
-    characters += row.json.length;
-    if (characters >= PAGE_CHARACTERS) break;
+  for (const { name: table, until } of await selectOutline(db, familyId, after, limit)) {
+    rows[table] = await READ_RANGE[table](db, familyId, after, until);
+    characters += rows[table].length;
+    last = Math.max(last ?? 0, until);
   }
-  return { rows, last };
+  if (characters <= PAGE_CHARACTERS || limit === 1) return { rows, last };
+  return readPage(db, familyId, after, Math.ceil(limit / 4));
 }
 
 /** The tables that are never pushed, whole. */
 export async function readPeople(db: Db, familyId: string): Promise<RowTexts> {
   const rows: RowTexts = {};
   for (const table of TABLE_NAMES.filter(isPeople)) {
-    const found = await READ_RANGE[table](db, familyId, 0, Number.MAX_SAFE_INTEGER);
-    rows[table] = found.map(({ json }) => json);
+    rows[table] = await READ_RANGE[table](db, familyId, 0, Number.MAX_SAFE_INTEGER);
   }
   return rows;
 }

@@ -18,8 +18,10 @@ interface PullQuery {
 type Position = Omit<PullAnswer, 'changes'>;
 
 function answerText(position: Position, rows: RowTexts = {}): string {
-  const tables = TABLE_NAMES.map((table) => `"${table}":[${rows[table]?.join(',') ?? ''}]`);
-  return `{"changes":{${tables.join(',')}},${JSON.stringify(position).slice(1)}`;
+  // Unlike a join, adding strings does not copy them, and a page is a megabyte.
+  let tables = '';
+  for (const table of TABLE_NAMES) tables += `${tables && ','}"${table}":[${rows[table] ?? ''}]`;
+  return `{"changes":{${tables}},${JSON.stringify(position).slice(1)}`;
 }
 
 const isCurrent = (caller: Caller, { membershipId }: PullQuery) =>
