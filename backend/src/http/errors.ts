@@ -20,5 +20,7 @@ export function answerError(error: FastifyError, request: FastifyRequest, reply:
   const { code, message } = toRefusal(error);
   const status = ERROR_STATUS[code];
   if (status >= 500) request.log.error({ err: error, req: request }, 'Request failed');
+  // Fastify would hang up on a client that is still sending, which then sees a broken connection and no refusal.
+  if (code === 'too_large') reply.removeHeader('connection');
   return reply.code(status).send({ error: code, message } satisfies ErrorBody);
 }
