@@ -1,6 +1,7 @@
 import {
   addChildBody,
   createFamilyBody,
+  idSchema,
   joinBody,
   renameFamilyBody,
   updateMemberBody,
@@ -21,8 +22,8 @@ import { addChild, updateMember } from '../services/families/members';
 import { answers } from './answers';
 import type { AddRoute } from './route';
 
-const familyParams = z.object({ id: z.guid() });
-const memberParams = familyParams.extend({ userId: z.guid() });
+const familyParams = z.object({ id: idSchema });
+const memberParams = familyParams.extend({ userId: idSchema });
 
 const about = ({ params, caller }: { params: { id: string }; caller: Device }): FamilyRequest => ({
   familyId: params.id,

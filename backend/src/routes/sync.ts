@@ -1,4 +1,4 @@
-import { LIMITS } from '@family-organizer/household';
+import { idSchema, LIMITS } from '@family-organizer/household';
 import { z } from 'zod';
 
 import type { Context } from '../context';
@@ -8,10 +8,18 @@ import { answers } from './answers';
 import type { AddRoute } from './route';
 
 /** `?since=` means the same as leaving it out. */
-const unlessBlank = (schema: z.ZodType<string, string>) =>
+const unlessBlank = (schema: z.ZodType<string>) =>
   z.preprocess((value) => value || undefined, schema.optional()).optional();
 
-const membershipId = unlessBlank(z.guid());
+const membershipId = unlessBlank(idSchema);
+
+// A time with no zone is refused, because a wrong guess would skip rows.
+const isoTime = z.union(
+  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 }), z.iso.date()],
+  'expected an ISO date, or a time with its time zone',
+);
+/** In a query, the plus of an offset that was not escaped arrives as a space. */
+const since = unlessBlank(z.preprocess((value) => String(value).replace(' ', '+'), isoTime));
 
 export function syncRoutes(route: AddRoute, context: Context): void {
   route('POST /sync/push', {
@@ -29,7 +37,7 @@ export function syncRoutes(route: AddRoute, context: Context): void {
     guards: ['signedIn'],
     querystring: z.object({
       membershipId,
-      since: unlessBlank(z.iso.datetime({ offset: true })),
+      since,
       withPeople: z.stringbool().optional().describe('Add the family and all of its people to this page.'),
     }),
     answer: answers.pull,

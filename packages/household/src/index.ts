@@ -8,7 +8,7 @@ export * from './edits';
 export * from './ids';
 export * from './limits';
 export * from './names';
-export type { Rule } from './rows/fields';
+export { id as idSchema, type Rule } from './rows/fields';
 export * from './rows/money';
 export * from './rows/people';
 export * from './rows/shopping';

@@ -39,12 +39,13 @@ export const describeAccount = async ({ db }: Context, userId: string) =>
 
 export function changeProfile(context: Context, userId: string, body: z.output<typeof profileBody>) {
   return transact(context, async (work) => {
-    const account = { ...(await lockAccount(work, userId)), ...body };
-    const shown = { displayName: account.displayName, avatarColor: account.avatarColor };
+    const account = await lockAccount(work, userId);
+    const { displayName = account.displayName, avatarColor = account.avatarColor } = body;
+    const shown = { displayName, avatarColor };
     await updateAccount(work.db, userId, shown);
     const own = await lockOwnFamily(work, userId);
     if (own) await updateProfile(own.ledger, userId, shown);
-    return accountAnswer(account);
+    return accountAnswer({ ...account, ...shown });
   });
 }
 

@@ -1,11 +1,12 @@
 import {
   describeTable,
+  idSchema,
   PUSHED_TABLES,
   type Change,
   type PushedRow,
   type PushedTable,
 } from '@family-organizer/household';
-import { changeSchema, peopleNamedBy } from '@family-organizer/household/changes';
+import { peopleNamedBy } from '@family-organizer/household/changes';
 
 import type { Synced } from '../../db/records';
 import { loadRows } from '../../db/rows';
@@ -24,9 +25,8 @@ export function perTable<Value>(create: () => Value): Record<PushedTable, Value>
 function collectIds(into: Set<string>, holders: object[], field: string): void {
   for (const holder of holders) {
     const value = (holder as Record<string, unknown>)[field];
-    if (typeof value === 'string' && !into.has(value) && changeSchema.shape.rowId.safeParse(value).success) {
-      into.add(value);
-    }
+    const id = typeof value === 'string' && !into.has(value) && idSchema.safeParse(value).data;
+    if (id) into.add(id);
   }
 }
 

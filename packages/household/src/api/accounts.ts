@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { LIMITS } from '../limits';
-import { label, rule, text } from '../rows/fields';
+import { label, omittable, rule, text } from '../rows/fields';
 import { AVATAR_COLORS, type User } from '../rows/people';
 import { typedCode } from './families';
 
@@ -23,8 +23,8 @@ const token = text(8_000).min(1);
 export const signUpBody = z.object({
   email,
   password: newPassword,
-  displayName: displayName.optional(),
-  code: typedCode.optional(),
+  displayName: omittable(displayName),
+  code: omittable(typedCode),
 });
 /** `POST /auth/login` */
 export const signInBody = z.object({ email: typedEmail, password: typedPassword });
@@ -32,17 +32,20 @@ export const signInBody = z.object({ email: typedEmail, password: typedPassword 
 export const appleProofBody = z.object({ identityToken: token, nonce: token });
 /** `POST /auth/apple` */
 export const appleSignInBody = appleProofBody.extend({
-  displayName: displayName.optional(),
-  code: typedCode.optional(),
+  displayName: omittable(displayName),
+  code: omittable(typedCode),
 });
 /** `POST /auth/refresh` and `POST /auth/logout` */
 export const refreshBody = z.object({ refreshToken: token });
 /** `PATCH /account` */
-export const profileBody = z.object({ displayName, avatarColor: z.enum(AVATAR_COLORS) }).partial();
+export const profileBody = z.object({
+  displayName: omittable(displayName),
+  avatarColor: omittable(z.enum(AVATAR_COLORS)),
+});
 /** `POST /account/password`. An account made with Apple has no current password. */
-export const passwordBody = z.object({ currentPassword: typedPassword.optional(), newPassword });
+export const passwordBody = z.object({ currentPassword: omittable(typedPassword), newPassword });
 /** `POST /account/delete` */
-export const deleteAccountBody = z.object({ password: typedPassword.optional() });
+export const deleteAccountBody = z.object({ password: omittable(typedPassword) });
 
 export interface SessionAnswer {
   accessToken: string;

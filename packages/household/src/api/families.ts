@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { isCurrency } from '../currencies';
 import { LIMITS } from '../limits';
-import { id, label, rule, text } from '../rows/fields';
+import { id, label, omittable, rule, text } from '../rows/fields';
 import { ROLES, type Family, type Membership, type User } from '../rows/people';
 
 export const INVITE_ALPHABET = 'ABCDEFGHJKLMNPQRSTUVWXYZ23456789';
@@ -32,11 +32,10 @@ export const joinBody = z.object({ code: typedCode });
 /** `PATCH /families/:id` */
 export const renameFamilyBody = z.object({ name: familyName });
 /** `POST /families/:id/members` */
-export const addChildBody = z.object({ displayName, id: id.optional() });
+export const addChildBody = z.object({ displayName, id: omittable(id) });
 /** `PATCH /families/:id/members/:userId`. Only a child can be renamed. */
 export const updateMemberBody = z
-  .object({ role: z.enum(ROLES), displayName })
-  .partial()
+  .object({ role: omittable(z.enum(ROLES)), displayName: omittable(displayName) })
   .refine((body) => body.role !== undefined || body.displayName !== undefined, rule('required'));
 
 export interface JoinAnswer {

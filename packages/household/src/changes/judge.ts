@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Change, RejectionCode } from '../api/sync';
-import { id, instant, text } from '../rows/fields';
+import { id, instant, omittable, text } from '../rows/fields';
 import { describeTable, PUSHED_TABLES, type PushedRow, type PushedTable } from '../rows/tables';
 import { applyChange, losesTo, type Author } from './apply';
 import { repairRow, type Lookups } from './repairs';
@@ -26,14 +26,14 @@ export type Verdict =
   | { status: 'applied' | 'superseded'; row?: PushedRow; write: false };
 
 export const changeSchema = z.object({
-  id: text(100).min(1).optional(),
+  id: omittable(text(100).min(1)),
   table: z.enum(PUSHED_TABLES),
   rowId: id,
   op: z.enum(['upsert', 'delete']),
   payload: z.record(z.string(), z.unknown()).nullish(),
   updatedAt: instant,
-  ifAbsent: z.boolean().optional(),
-  onlyIf: z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()])).optional(),
+  ifAbsent: omittable(z.boolean()),
+  onlyIf: omittable(z.record(z.string(), z.union([z.string(), z.number(), z.boolean(), z.null()]))),
 });
 const creationSchema = z.object({ createdBy: id.nullable(), createdAt: instant });
 

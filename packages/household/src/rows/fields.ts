@@ -42,7 +42,15 @@ export const label = (max: number) =>
 
 export const optional = <Schema extends z.ZodType>(schema: Schema) => schema.nullable().default(null);
 
-export const id = z.guid();
+/** For a field of a request. Many clients write null where they have nothing to send. */
+export const omittable = <Schema extends z.ZodType>(schema: Schema) =>
+  schema
+    .nullable()
+    .transform((value) => value ?? undefined)
+    .optional();
+
+/** Some languages write a UUID in capitals, and it is still the same one. */
+export const id = z.guid().toLowerCase();
 
 /** Always UTC with milliseconds, so instants compare as strings. */
 export const instant = z.iso
