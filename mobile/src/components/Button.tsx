@@ -1,6 +1,6 @@
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 
-import { radius, size, space, themedStyles, useColors } from '@/theme';
+import { radius, size, space, textSize, themedStyles, useColors } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -78,5 +78,5 @@ const useStyles = themedStyles((colors) => ({
   danger: { backgroundColor: colors.badTint },
   link: { minHeight: size.touch, paddingHorizontal: space.xs },
   label: { flexShrink: 1, textAlign: 'center' },
-  linkLabel: { fontSize: 14 },
+  linkLabel: { fontSize: textSize(14) },
 }));

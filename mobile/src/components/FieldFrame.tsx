@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { font, radius, size, space, themedStyles } from '@/theme';
+import { font, radius, size, space, textSize, themedStyles } from '@/theme';
 
 import { useRevealed } from './revealError';
 import { Text } from './Text';
@@ -45,7 +45,7 @@ export const useInputStyles = themedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.card,
   },
-  text: { ...font(600), fontSize: 16, color: colors.title },
+  text: { ...font(600), fontSize: textSize(16), color: colors.title },
   invalid: { borderColor: colors.bad, borderWidth: 2 },
 }));
 

@@ -1,18 +1,18 @@
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
-import { font, themedStyles, type ColorName } from '@/theme';
+import { font, LARGEST_TEXT_SCALE, textSize, themedStyles, type ColorName } from '@/theme';
 
 const variants = StyleSheet.create({
-  screenTitle: { ...font(900), fontSize: 28 },
-  sheetTitle: { ...font(900), fontSize: 23 },
-  heading: { ...font(800), fontSize: 19 },
-  row: { ...font(700), fontSize: 17 },
-  body: { ...font(400), fontSize: 16 },
-  button: { ...font(800), fontSize: 16 },
-  label: { ...font(700), fontSize: 14 },
-  caption: { ...font(600), fontSize: 13 },
-  pill: { ...font(800), fontSize: 13 },
-  section: { ...font(800), fontSize: 12, letterSpacing: 0.8, textTransform: 'uppercase' },
+  screenTitle: { ...font(900), fontSize: textSize(28) },
+  sheetTitle: { ...font(900), fontSize: textSize(23) },
+  heading: { ...font(800), fontSize: textSize(19) },
+  row: { ...font(700), fontSize: textSize(17) },
+  body: { ...font(400), fontSize: textSize(16) },
+  button: { ...font(800), fontSize: textSize(16) },
+  label: { ...font(700), fontSize: textSize(14) },
+  caption: { ...font(600), fontSize: textSize(13) },
+  pill: { ...font(800), fontSize: textSize(13) },
+  section: { ...font(800), fontSize: textSize(12), letterSpacing: 0.8, textTransform: 'uppercase' },
 });
 type Variant = keyof typeof variants;
 
@@ -49,7 +49,7 @@ export function Text({ variant = 'body', color = DEFAULT_COLORS[variant], style,
   const inks = useInks();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
       {...props}
       style={[styles.text, variants[variant], inks[color], style]}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { size, space, useColors } from '@/theme';
+import { LARGEST_TEXT_SCALE, size, space, useColors } from '@/theme';
 
 import { FieldFrame, useInputStyles, type FieldProps } from './FieldFrame';
 
@@ -24,7 +24,7 @@ export function TextField({ label, error, hint, style, onChange, trailing, ...in
           aria-label={label}
           aria-invalid={invalid}
           placeholderTextColor={colors.quiet}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
           onChangeText={onChange}
           {...input}
           style={[

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
 import { CardSlice } from '@/components/Card';
@@ -10,7 +10,7 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Member } from '@/hooks/useMembers';
 import { useReplica } from '@/hooks/useReplica';
-import { space } from '@/theme';
+import { space, useTextScale } from '@/theme';
 
 import { MemberSheet } from './MemberSheet';
 import { useOpenTasks } from './openTasks';
@@ -20,7 +20,7 @@ const NAME_WIDTH = 88;
 
 export function MemberRow({ member, first, last }: { member: Member; first: boolean; last: boolean }) {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const textScale = useTextScale();
   const { user, membership } = member;
   const count = useOpenTasks(user.id).length;
   const name =
@@ -38,7 +38,7 @@ export function MemberRow({ member, first, last }: { member: Member; first: bool
       >
         <Avatar user={user} />
         <View style={styles.middle}>
-          <View style={[styles.words, { flexBasis: NAME_WIDTH * fontScale }]}>
+          <View style={[styles.words, { flexBasis: NAME_WIDTH * textScale }]}>
             <Text variant="row">{name}</Text>
             <Text variant="caption">{details.join(' · ')}</Text>
           </View>

@@ -2,7 +2,7 @@ import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { font, radius, space, themedStyles, useColors } from '@/theme';
+import { font, LARGEST_TEXT_SCALE, radius, space, textSize, themedStyles, useColors } from '@/theme';
 
 import { submitOnEnter } from './enterKey';
 
@@ -31,7 +31,7 @@ export function EntryField({ value, invalid, onChange, onSubmit, trailing, ref }
         aria-invalid={invalid}
         placeholder={t('lists.composer.label')}
         placeholderTextColor={colors.quiet}
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
         enterKeyHint="done"
         value={value}
         // Some on-screen keyboards report Enter only as the line end that it types.
@@ -48,7 +48,7 @@ const useStyles = themedStyles((colors) => ({
   frame: { flex: 1 },
   input: {
     ...font(600),
-    fontSize: 16,
+    fontSize: textSize(16),
     color: colors.title,
     minHeight: 48,
     maxHeight: 140,
