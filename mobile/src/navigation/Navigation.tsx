@@ -27,9 +27,10 @@ export function Navigation() {
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >
-      <RootStack />
-      <ToastHost />
-      <SheetHost />
+      <SheetHost>
+        <RootStack />
+        <ToastHost />
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -1,33 +1,25 @@
-import { useEffect } from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useTranslation } from 'react-i18next';
 
 import { AboveKeyboard } from '@/platform/AboveKeyboard';
 import { size, space, themedStyles } from '@/theme';
 
 import { carryToastOver, ToastHost } from '../toasts';
+import { SheetLayer } from './SheetLayer';
 import { SheetContext, useSheetStack } from './stack';
 
-/** All sheets share one modal, because iOS cannot present a second while the first is leaving. */
-export function SheetHost() {
-  const { t } = useTranslation();
+/** Shows the open sheets over its children. Only the latest is in view; the others keep their drafts. */
+export function SheetHost({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const stack = useSheetStack();
   const top = stack.at(-1);
   const open = top !== undefined;
   useEffect(() => (open ? carryToastOver : undefined), [open]);
-  if (!top) return null;
-  const dismiss = () => top.dismiss.current();
+  const dismiss = () => top?.dismiss.current();
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={t('common.dialog')}
-      onRequestClose={dismiss}
-    >
+    <SheetLayer open={open} onDismiss={dismiss} behind={children}>
       <AboveKeyboard
         style={[styles.stage, { paddingTop: insets.top + space.xxl }]}
         bottomInset={insets.bottom}
@@ -44,8 +36,8 @@ export function SheetHost() {
         {/* Last, because a browser gives the focus to the first thing that can take it. */}
         <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={dismiss} style={styles.backdrop} />
       </AboveKeyboard>
-      <ToastHost position="top" />
-    </Modal>
+      {open && <ToastHost position="top" />}
+    </SheetLayer>
   );
 }
 
