@@ -39,8 +39,11 @@ export async function renderApp({ before, ...options } = {}) {
   return { ...family, ana, ben, add, sync };
 }
 
-export const press = (name, role = 'button') =>
-  act(async () => fireEvent.press(screen.getByRole(role, { name })));
+/** Never waits for what the handler returns, which may be the promise of a sheet that is still open. */
+export const fire = (element, event, ...args) => act(async () => void fireEvent(element, event, ...args));
 
-export const fill = (label, text) =>
-  act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
+export const press = (name, role = 'button') => fire(screen.getByRole(role, { name }), 'press');
+
+export const fill = (label, text) => fire(screen.getByLabelText(label), 'changeText', text);
+
+export const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();

@@ -10,9 +10,9 @@ import { useForm } from '@/hooks/useForm';
 import { describeFailure } from '@/i18n/problems';
 import { fixedServerUrl } from '@/platform/serverAddress';
 
-import { OpenInAppButton } from './banners';
 import { ChoiceCard } from './ChoiceCard';
 import { CodeField } from './fields';
+import { OpenInAppButton } from './InvitationBanner';
 import { codeIn, forgetInvitation, receiveLink } from './pendingInvitation';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { Notice } from '@family-organizer/sync';
 import { useTranslation } from 'react-i18next';
 import { create } from 'zustand';
 
-import { Banner } from './banners';
+import { Banner } from '@/components/Banner';
 
 type Removal = Extract<Notice, { kind: 'removed' }>;
 

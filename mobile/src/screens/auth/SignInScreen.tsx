@@ -3,6 +3,7 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 
+import { Banner } from '@/components/Banner';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { ErrorText } from '@/components/FieldFrame';
@@ -12,9 +13,9 @@ import { appleSignIn } from '@/platform/appleSignIn';
 import { fixedServerUrl } from '@/platform/serverAddress';
 import { space } from '@/theme';
 
-import { Banner, InvitationBanner } from './banners';
 import { CodeField, PasswordField } from './fields';
 import { ForgotPassword } from './ForgotPassword';
+import { InvitationBanner } from './InvitationBanner';
 import { useSignIn } from './useSignIn';
 import { WelcomePage } from './WelcomePage';
 

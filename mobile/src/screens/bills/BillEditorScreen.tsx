@@ -13,6 +13,7 @@ import {
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen, useLeaveGuard } from '@/components/EditorScreen';
+import { Missing } from '@/components/Missing';
 import { SelectField } from '@/components/SelectField';
 import { TextField } from '@/components/TextField';
 import { showToast } from '@/components/toasts';
@@ -24,7 +25,6 @@ import { formatMonth } from '@/i18n/formats';
 import { navigationRef, type ScreenProps } from '@/navigation/routes';
 import { AmountField, describeAmountProblem } from '@/screens/money/AmountField';
 import { everyCategory, paymentsByBill } from '@/screens/money/indexes';
-import { Missing } from '@/screens/money/Missing';
 import { useNotation } from '@/screens/money/useNotation';
 import { useRowId } from '@/screens/money/useRowId';
 import { useViewedMonth } from '@/screens/money/useViewedMonth';

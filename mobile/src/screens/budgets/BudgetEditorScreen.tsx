@@ -11,6 +11,7 @@ import { useTranslation } from 'react-i18next';
 
 import { EditorScreen, useLeaveGuard } from '@/components/EditorScreen';
 import { ErrorText } from '@/components/FieldFrame';
+import { Missing } from '@/components/Missing';
 import { confirm } from '@/components/sheets/ask';
 import { TextField } from '@/components/TextField';
 import { useForm } from '@/hooks/useForm';
@@ -18,7 +19,6 @@ import { useReplica } from '@/hooks/useReplica';
 import { useRow } from '@/hooks/useRows';
 import type { ScreenProps } from '@/navigation/routes';
 import { AmountField, describeAmountProblem } from '@/screens/money/AmountField';
-import { Missing } from '@/screens/money/Missing';
 import { useNotation } from '@/screens/money/useNotation';
 import { useRowId } from '@/screens/money/useRowId';
 import { useViewedMonth } from '@/screens/money/useViewedMonth';

@@ -6,19 +6,19 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/Button';
 import { Placard } from '@/components/EmptyState';
 import { TabHeader } from '@/components/headers';
+import { MenuCard } from '@/components/MenuCard';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
+import { NameSheet } from '@/components/sheets/NameSheet';
 import { openSheet } from '@/components/sheets/stack';
 import { useClient } from '@/hooks/useClient';
 import { useFamily, useIsAdmin, useMembers } from '@/hooks/useMembers';
 import { useSyncStatus } from '@/hooks/useReplica';
-import { MenuCard } from '@/screens/account/MenuCard';
 import { space } from '@/theme';
 
 import { InvitationCard } from './InvitationCard';
 import { LeaveSheet } from './LeaveSheet';
 import { MemberRow } from './MemberRow';
-import { NameSheet } from './NameSheet';
 import { useMemberActions } from './useMemberActions';
 
 export function FamilyScreen() {

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { confirmCall } from '@/components/sheets/CallSheet';
 import { openSheet } from '@/components/sheets/stack';
 import { Text } from '@/components/Text';
 import { showToast } from '@/components/toasts';
@@ -12,7 +13,6 @@ import { useIsAdmin } from '@/hooks/useMembers';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, formatDay } from '@/i18n/formats';
 import { canShare, copyText, shareText } from '@/platform/share';
-import { confirmCall } from '@/screens/account/CallSheet';
 import { size, space } from '@/theme';
 
 import { QrSheet } from './QrSheet';

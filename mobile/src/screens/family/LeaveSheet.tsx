@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/Button';
+import { CallSheet } from '@/components/sheets/CallSheet';
 import { useClient } from '@/hooks/useClient';
 import { useReplica } from '@/hooks/useReplica';
-import { CallSheet } from '@/screens/account/CallSheet';
 import { openExportSheet } from '@/screens/account/ExportSheet';
 
 import { HandOverSheet } from './HandOverSheet';

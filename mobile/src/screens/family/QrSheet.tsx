@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
+import { Banner } from '@/components/Banner';
 import { Sheet } from '@/components/sheets/Sheet';
 import { Text } from '@/components/Text';
 import { useFamily } from '@/hooks/useMembers';
-import { Banner } from '@/screens/auth/banners';
 import { radius } from '@/theme';
 import { PALETTES } from '@/theme/palettes';
 

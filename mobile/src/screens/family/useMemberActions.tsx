@@ -1,14 +1,14 @@
 import { addChildBody, type Role, type User } from '@family-organizer/household';
 import { t } from 'i18next';
 
+import { confirmCall } from '@/components/sheets/CallSheet';
+import { NameSheet } from '@/components/sheets/NameSheet';
 import { openSheet } from '@/components/sheets/stack';
 import { useClient } from '@/hooks/useClient';
 import { useReplica } from '@/hooks/useReplica';
 import { newId } from '@/platform/newId';
-import { confirmCall } from '@/screens/account/CallSheet';
 import { openTasksByAssignee } from '@/screens/tasks/indexes';
 
-import { NameSheet } from './NameSheet';
 import { tasksLeftBehind } from './openTasks';
 
 /** What an admin can do to members. Each opens a sheet that says what will happen. */

@@ -2,9 +2,7 @@ import { draftOf } from '@family-organizer/household/tasks';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState } from '@/components/EmptyState';
-import { BackHeader } from '@/components/headers';
-import { Screen } from '@/components/Screen';
+import { Missing } from '@/components/Missing';
 import { useRow } from '@/hooks/useRows';
 import type { ScreenProps } from '@/navigation/routes';
 
@@ -23,9 +21,5 @@ export function TaskEditorScreen({ route }: ScreenProps<'TaskEditor'>) {
   if (taskId === undefined || taskId === openedId) {
     return <TaskForm key={taskId} task={task} initial={draftOf(task ?? { assigneeId: assignee?.id })} />;
   }
-  return (
-    <Screen header={<BackHeader title={t('tasks.editor.edit')} />}>
-      <EmptyState icon="check-square" title={t('tasks.editor.gone')} />
-    </Screen>
-  );
+  return <Missing title={t('tasks.editor.edit')} message={t('tasks.editor.gone')} />;
 }

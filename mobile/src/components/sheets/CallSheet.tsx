@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, type ButtonKind } from '@/components/Button';
-import { ErrorText } from '@/components/FieldFrame';
-import { Sheet } from '@/components/sheets/Sheet';
-import { openSheet, useCloseSheet } from '@/components/sheets/stack';
-import { Text } from '@/components/Text';
-import { showToast } from '@/components/toasts';
 import { useForm } from '@/hooks/useForm';
+
+import { Button, type ButtonKind } from '../Button';
+import { ErrorText } from '../FieldFrame';
+import { Text } from '../Text';
+import { showToast } from '../toasts';
+import { Sheet } from './Sheet';
+import { openSheet, useCloseSheet } from './stack';
 
 interface Props {
   title: string;

@@ -1,9 +1,10 @@
 import { z } from 'zod';
 
-import { FormSheet } from '@/components/sheets/FormSheet';
-import { useCloseSheet } from '@/components/sheets/stack';
-import { TextField } from '@/components/TextField';
 import { useForm } from '@/hooks/useForm';
+
+import { TextField } from '../TextField';
+import { FormSheet } from './FormSheet';
+import { useCloseSheet } from './stack';
 
 interface Props {
   title: string;
@@ -12,17 +13,28 @@ interface Props {
   submitLabel?: string;
   name?: string;
   schema: z.ZodType<string>;
-  save(name: string): Promise<void>;
+  /** A person's or a family's name has a capital at each word, which is the default. */
+  autoCapitalize?: 'words' | 'sentences';
+  save(name: string): unknown;
 }
 
-/** Asks for one name and sends it to the server. */
-export function NameSheet({ title, label, hint, submitLabel, name = '', schema, save }: Props) {
+/** Asks for one name and saves it if it has changed. */
+export function NameSheet({
+  title,
+  label,
+  hint,
+  submitLabel,
+  name = '',
+  schema,
+  autoCapitalize = 'words',
+  save,
+}: Props) {
   const close = useCloseSheet();
   const form = useForm({ name });
 
   async function submit() {
     const body = form.check(z.object({ name: schema }));
-    if (body && (body.name === name || (await form.send(() => save(body.name))))) close();
+    if (body && (body.name === name || (await form.send(async () => save(body.name))))) close();
   }
 
   return (
@@ -32,9 +44,9 @@ export function NameSheet({ title, label, hint, submitLabel, name = '', schema, 
         label={label}
         hint={hint}
         autoFocus
-        autoCapitalize="words"
+        autoCapitalize={autoCapitalize}
         autoComplete="off"
-        returnKeyType="done"
+        enterKeyHint="done"
         onSubmitEditing={submit}
       />
     </FormSheet>

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
-import { CardSlice } from '@/components/Card';
-import { MenuRow, type MenuRowProps } from '@/components/MenuRow';
+import { CardSlice } from './Card';
+import { MenuRow, type MenuRowProps } from './MenuRow';
 
 export function MenuCard({ entries }: { entries: readonly (MenuRowProps | false)[] }) {
   const rows = entries.filter((entry) => entry !== false);
