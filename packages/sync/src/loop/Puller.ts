@@ -49,7 +49,9 @@ export class Puller {
       const page = await request;
       if (page.removed) return false;
       const asked = since;
-      const sameEpoch = page.epoch === (this.restored?.epoch ?? (ledger.copy.epoch ??= page.epoch));
+      const epoch = this.restored?.epoch ?? (ledger.copy.epoch ??= page.epoch);
+      // A server whose files were put back by hand keeps its epoch, but is behind what it once sent.
+      const sameEpoch = page.epoch === epoch && page.cursor >= asked;
       if (!sameEpoch) this.restored = new ServerCopy(page.epoch);
       const more = page.hasMore || !sameEpoch;
       // The next page travels while this one is shown and stored.

@@ -38,7 +38,18 @@ async function backedUpFamily() {
   const [milk, rice] = addItems(ana, listId, ['Milk', 'Rice']) as [string, string];
   await sync(ana, ben, cleo);
   const backup = await takeSnapshot(context);
-  return { ana, ben, cleo, listId, milk, rice, sync, restore: () => restoreSnapshot(context, backup) };
+  const restore = () => restoreSnapshot(context, backup);
+
+  const { db } = context;
+  const instance = await db.selectFrom('instance').selectAll().executeTakeFirstOrThrow();
+  const family = await db.selectFrom('families').selectAll().executeTakeFirstOrThrow();
+  /** As when the data folder is copied back, which starts no new epoch. */
+  async function rollBack() {
+    await restore();
+    await db.updateTable('instance').set(instance).execute();
+    await db.updateTable('families').set(family).execute();
+  }
+  return { ana, ben, cleo, listId, milk, rice, sync, restore, rollBack };
 }
 
 it('gives back what was written after the backup, then the queue, with no flicker', async () => {
@@ -59,6 +70,30 @@ it('gives back what was written after the backup, then the queue, with no flicke
   expect(namesOn(cleo, listId)).toEqual(['Milk']);
   expect(itemOn(cleo, milk)).toMatchObject({ bought: true, boughtBy: ana.user.id });
   expect(itemOn(cleo, nails!)).toMatchObject({ quantity: 50, createdBy: ana.user.id });
+});
+
+it('gives back what a server lost when its data folder was put back by hand', async () => {
+  const { ana, cleo, listId, sync, rollBack } = await backedUpFamily();
+  addItems(ana, listId, ['Tea']);
+  await sync(ana);
+  await rollBack();
+  await sync(ana, cleo);
+  expect(namesOn(cleo, listId)).toEqual(['Milk', 'Rice', 'Tea']);
+});
+
+it('gives back the fields of a later release too', async () => {
+  const { ana, listId, sync, restore } = await backedUpFamily();
+  const pushed: string[] = [];
+  ana.network.intercept = async (request, send) => {
+    pushed.push(request.data);
+    const answer = await send(request);
+    return { ...answer, data: answer.data.replaceAll('"name":"Tea"', '"name":"Tea","price":3') };
+  };
+  addItems(ana, listId, ['Tea']);
+  await sync(ana);
+  await restore();
+  await sync(ana);
+  expect(pushed.join()).toContain('"price":3');
 });
 
 it('gives back rows that only a tab still in the old epoch had stored', async () => {

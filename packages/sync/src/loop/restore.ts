@@ -1,10 +1,9 @@
-import { describeTable, PUSHED_TABLES, type Membership } from '@family-organizer/household';
+import { PUSHED_TABLES, type Membership } from '@family-organizer/household';
 
 import type { Member } from '../replica/createReplica';
 import { rowsInResults } from '../replica/Ledger';
 import { isNewer, type HeldRow } from '../rows/acrossEpochs';
 import type { ServerCopy } from '../rows/ServerCopy';
-import { fieldsOf } from '../rows/tableMaps';
 import type { PendingChange, Setback } from '../types/replica';
 import { firstBatch, sendBatch } from './batches';
 import type { Line } from './Line';
@@ -23,17 +22,17 @@ export function revivedMembers(held: ServerCopy, restored: ServerCopy, { members
 
 /** Whole rows and tombstones at their old stamps, parents first. A row is offered once. */
 function missingChanges(held: ServerCopy, restored: ServerCopy, offered: Set<HeldRow>, newId: () => string) {
-  return PUSHED_TABLES.flatMap((table) => {
-    const fields = [...Object.keys(describeTable(table).fields.shape), 'createdBy', 'createdAt'];
-    return ([...held.tables[table].values()] as HeldRow[]).flatMap((row): PendingChange[] => {
+  return PUSHED_TABLES.flatMap((table) =>
+    ([...held.tables[table].values()] as HeldRow[]).flatMap((row): PendingChange[] => {
       const theirs = restored.tables[table].get(row.id) as HeldRow | undefined;
       if (offered.has(row) || !isNewer(row, theirs)) return [];
       offered.add(row);
-      const payload = Object.fromEntries(fields.map((field) => [field, fieldsOf(row)[field]]));
+      // It may have fields that only a later release knows. The server ignores those that are its own.
+      const payload = { ...row };
       const op = row.deletedAt ? 'delete' : 'upsert';
       return [{ id: newId(), table, rowId: row.id, op, payload, updatedAt: row.updatedAt, creates: !theirs }];
-    });
-  });
+    }),
+  );
 }
 
 /**

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 // Written by release 1.0.0. Never edit it: a new format gets a fixture of its own beside this one.
 import fixture from '../../test/store-format-1.json';
-import { addItems, namesOn, statusOf } from '../../test/support';
+import { addItems, itemOn, namesOn, startShopping, statusOf } from '../../test/support';
 import { ManualClock, MemoryServer, MemoryStorage, PASSWORD, SERVER_URL, TestPhone } from '../testing';
 
 /** A server of today with the data that the fixture's server had. */
@@ -48,4 +48,30 @@ it('opens a store of format 1 with every row and pending change, and goes on sav
     ['Eggs', false, true],
     ['Tea', false, true],
   ]);
+});
+
+it('fetches again what a release with fewer tables and fields passed over, and keeps its queue', async () => {
+  const { ben, listId, milk, settle } = await startShopping();
+  ben.network.offline = true;
+  addItems(ben, listId, ['Tea']);
+  await settle();
+  for (const [key, text] of ben.storage.values) {
+    if (!key.includes('/rows/')) continue;
+    const record = { ...JSON.parse(text), schema: 'earlier' };
+    delete record.rows.shoppingLists;
+    for (const item of record.rows.listItems ?? []) delete item.unit;
+    ben.storage.values.set(key, JSON.stringify(record));
+  }
+  await ben.restart();
+  expect([statusOf(ben).complete, namesOn(ben, listId)]).toEqual([true, ['Milk', 'Tea']]);
+
+  ben.network.offline = false;
+  await settle();
+  expect(ben.replica.rows.all('shoppingLists')).toMatchObject([{ name: 'Market' }]);
+  expect([itemOn(ben, milk).unit, namesOn(ben, listId)]).toEqual([null, ['Milk', 'Tea']]);
+  expect(statusOf(ben)).toMatchObject({ pending: [], setbacks: [] });
+
+  await ben.restart();
+  await settle();
+  expect(ben.replica.rows.all('shoppingLists')).toHaveLength(1);
 });
