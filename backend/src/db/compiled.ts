@@ -6,6 +6,11 @@ class Slot {
   constructor(readonly index: number) {}
 }
 
+const statementNames = new Map<string, string>();
+
+/** A name for SQL that `compiledOnce` built, under which PostgreSQL can keep its plan. */
+export const statementNameOf = (sql: string) => statementNames.get(sql);
+
 /**
  * Builds a hot query's SQL once instead of at each call, where building costs more than running. `build` gets
  * stand-ins for its arguments, so it may only pass them on as values.
@@ -19,6 +24,7 @@ export function compiledOnce<Args extends unknown[], Row>(build: (db: Db, ...arg
     if (!query) {
       query = build(db, ...(args.map((_, index) => new Slot(index)) as Args)).compile();
       byAdapter.set(adapter, query);
+      if (!statementNames.has(query.sql)) statementNames.set(query.sql, `hot${statementNames.size}`);
     }
     const parameters = query.parameters.map((value) => (value instanceof Slot ? args[value.index] : value));
     return (await db.executeQuery<Row>({ ...query, parameters })).rows;
