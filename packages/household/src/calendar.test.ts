@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { addDays, addMonths, dayInMonth, dayOf, daysBetween, noonOf, weekdayOf } from './calendar';
-import { anyDay, DAY_MS, SEEDED, TIME_ZONES, utcDay } from './tasks/testing';
+import { anyDay, DAY_MS, SEEDED, TIME_ZONES, utcDay } from './testing';
 
 afterEach(() => vi.unstubAllEnvs());
 

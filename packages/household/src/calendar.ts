@@ -1,5 +1,4 @@
 import { addDays as addToDate } from 'date-fns/addDays';
-import { addMonths as addMonthsToDate } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
@@ -22,8 +21,13 @@ export const daysBetween = (from: string, to: string) => differenceInCalendarDay
 /** 0 is Sunday. */
 export const weekdayOf = (day: string) => noonOf(day).getDay();
 
-export const addMonths = (month: string, months: number) =>
-  monthOf(dayOf(addMonthsToDate(noonOf(`${month}-01`), months)));
+/** Counts the month of a day or a month from year 0, which keeps a walk over decades cheap. */
+export const monthNumber = (day: string) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7)) - 1;
+
+export const monthAt = (number: number) =>
+  `${String(Math.floor(number / 12)).padStart(4, '0')}-${String((number % 12) + 1).padStart(2, '0')}`;
+
+export const addMonths = (month: string, months: number) => monthAt(monthNumber(month) + months);
 
 /** That day of the month, or its last day where the month is shorter. */
 export function dayInMonth(month: string, dayOfMonth: number): string {

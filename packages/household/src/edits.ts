@@ -39,6 +39,15 @@ export function updateRow<Table extends PushedTable>(
   return { table, rowId, op: 'upsert', payload: fields };
 }
 
+/** No edit for no fields, so that saving an untouched form does not bring a deleted row back. */
+export function changeRow<Table extends PushedTable>(
+  table: Table,
+  rowId: string,
+  fields: Partial<Fields<Table>>,
+): Edit[] {
+  return Object.keys(fields).length > 0 ? [updateRow(table, rowId, fields)] : [];
+}
+
 export function deleteRow(table: PushedTable, rowId: string): Edit {
   return { table, rowId, op: 'delete', payload: {} };
 }

@@ -1,8 +1,5 @@
-/** The stored form of a name: lower case, one Unicode form, and single plain spaces between words. */
-export function normalizeName(name: string): string {
-  return name
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/[\s\u0085\u200b]+/g, ' ')
-    .trim();
-}
+/** Single plain spaces between words, and none around them. */
+export const tidyName = (name: string) => name.replace(/[\s\u0085\u200b]+/g, ' ').trim();
+
+/** The stored form of a name: tidy, in lower case and in one Unicode form. */
+export const normalizeName = (name: string) => tidyName(name.normalize('NFKC').toLowerCase());

@@ -1,4 +1,5 @@
 import { decimalAmount } from '../money/formatAmount';
+import { byPaidAt, priceOf } from '../money/occurrences';
 import type { Snapshot, Tables } from './snapshot';
 
 type Cell = string | number | boolean | null | undefined;
@@ -20,21 +21,19 @@ function finder<Row extends { id: string }>(rows: readonly Row[]) {
 function firstPayments({ bills, billPayments }: Tables) {
   const bill = finder(bills);
   const seen = new Set<string>();
-  return [...billPayments]
-    .sort((a, b) => (a.paidAt + a.id < b.paidAt + b.id ? -1 : 1))
-    .flatMap((payment) => {
-      const paid = bill(payment.billId);
-      const monthly = paid?.kind === 'monthly';
-      const occurrence = payment.billId + (monthly ? payment.month : '');
-      if (!paid || seen.has(occurrence)) return [];
-      seen.add(occurrence);
-      return {
-        ...payment,
-        bill: paid,
-        month: monthly ? payment.month : paid.startMonth,
-        amountMinor: (monthly ? payment.amountMinor : null) ?? paid.amountMinor,
-      };
-    });
+  return [...billPayments].sort(byPaidAt).flatMap((payment) => {
+    const paid = bill(payment.billId);
+    const monthly = paid?.kind === 'monthly';
+    const occurrence = payment.billId + (monthly ? payment.month : '');
+    if (!paid || seen.has(occurrence)) return [];
+    seen.add(occurrence);
+    return {
+      ...payment,
+      bill: paid,
+      month: monthly ? payment.month : paid.startMonth,
+      amountMinor: priceOf(paid, payment),
+    };
+  });
 }
 
 /** The family's data for people: names instead of ids, and amounts in major units. Keyed by file name. */

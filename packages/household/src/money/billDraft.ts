@@ -4,7 +4,7 @@ import type { Bill, Fields } from '../rows/tables';
 import { suggestedDay, withAmount, type DraftReading } from './drafts';
 import { editableAmount } from './formatAmount';
 import type { Notation } from './notation';
-import { dueDateIn, monthSpan, type Schedule } from './occurrences';
+import { dueDateIn, monthSpan, scheduleOf, type Schedule } from './occurrences';
 import { readAmount, readWholeNumber } from './readAmount';
 
 /** What the editor holds: text as it was typed, and both kinds' schedules, so that switching loses neither. */
@@ -65,10 +65,9 @@ export function readBillDraft(draft: BillDraft, notation: Notation): DraftReadin
   return withAmount(readAmount(draft.amountMinor, notation), (amountMinor) => ({ ...rest, amountMinor }));
 }
 
-/** What was changed in the editor. A schedule goes whole, since half of one may not fit another member's half. */
+/** What was changed in the editor. */
 export function billChanges(opened: Fields<'bills'>, saved: Fields<'bills'>): Partial<Fields<'bills'>> {
-  const { kind, dueDate, dueDay, startMonth, endMonth } = saved;
-  const schedule = { kind, dueDate, dueDay, startMonth, endMonth };
+  const schedule = scheduleOf(saved);
   const changes = changedFields(opened, saved);
   return Object.keys(schedule).some((field) => field in changes) ? { ...changes, ...schedule } : changes;
 }

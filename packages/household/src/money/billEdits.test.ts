@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { changeBill, droppedPaidMonth, monthToEndIn, togglePaid } from './billEdits';
 import { occurrencesIn } from './occurrences';
-import { lookUp, monthlyBill, oneOffBill, paymentFor } from './samples.test-support';
+import { lookUp, monthlyBill, oneOffBill, paymentFor } from './testing';
 
 const actor = { userId: 'ana', familyId: 'family', now: '2027-01-06T10:00:00.000Z', newId: () => 'new' };
 const rent = monthlyBill();

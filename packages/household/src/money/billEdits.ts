@@ -1,6 +1,6 @@
 import { createRow, deleteRow, updateRow, type Actor, type Edit } from '../edits';
 import type { Bill, BillPayment, Fields } from '../rows/tables';
-import { monthSpan, occursIn, type Occurrence, type Schedule } from './occurrences';
+import { monthSpan, occursIn, scheduleOf, type Occurrence, type Schedule } from './occurrences';
 
 /** Pays an unpaid occurrence at its present price, or takes back every payment of a paid one. */
 export function togglePaid({ bill, month, amountMinor, payments }: Occurrence, actor: Actor): Edit[] {
@@ -64,3 +64,7 @@ export function monthToEndIn(bill: Bill, viewed: string, payments: readonly Bill
   const last = [bill.startMonth, ...paidMonths(bill, payments)].reduce((a, b) => (a > b ? a : b), viewed);
   return bill.endMonth !== null && bill.endMonth <= last ? null : last;
 }
+
+/** Ends the schedule that the member was asked about, although another may have moved its start meanwhile. */
+export const endBill = (bill: Bill, endMonth: string) =>
+  updateRow('bills', bill.id, { ...scheduleOf(bill), endMonth });

@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 
 import { budgetsOf, sharesOf, usageOf } from './budgets';
 import { occurrencesIn } from './occurrences';
-import { category, expenseIn, lookUp, monthlyBill, paymentFor } from './samples.test-support';
+import { category, expenseIn, lookUp, monthlyBill, paymentFor } from './testing';
 
 const health = category('Health', 20_000);
 const spending = (amounts) => {

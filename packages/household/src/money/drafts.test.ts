@@ -4,7 +4,7 @@ import { billFields, budgetCategoryFields, expenseFields } from '../rows/money';
 import { billChanges, billDraft, newBillDraft, readBillDraft } from './billDraft';
 import { categoryDraft, expenseDraft, readCategoryDraft, readExpenseDraft } from './drafts';
 import { notationFor } from './notation';
-import { category, expenseIn, monthlyBill, oneOffBill } from './samples.test-support';
+import { category, expenseIn, monthlyBill, oneOffBill } from './testing';
 
 const checkBy = (read, schema) => (draft, notation) => {
   const { fields, amountProblem } = read(draft, notation);

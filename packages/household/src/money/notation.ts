@@ -1,5 +1,5 @@
 import { currencyDecimals } from '../currencies';
-import { plainCharacters } from './characters';
+import { plainCharacters } from '../characters';
 
 /** How one locale writes one currency. */
 export interface Notation {

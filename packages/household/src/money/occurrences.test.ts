@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { addDays, addMonths, dayInMonth } from '../calendar';
 import { billTotals, occurrencesIn, occursIn, periodsOfBill, periodsOfMonth } from './occurrences';
-import { lookUp, monthlyBill, oneOffBill, paymentFor } from './samples.test-support';
+import { lookUp, monthlyBill, oneOffBill, paymentFor } from './testing';
 import { countUrgent, findUnpaid, unpaidBefore, urgentAfter } from './unpaid';
 
 const TODAY = '2027-01-15';

@@ -6,6 +6,11 @@ export type BillStatus = (typeof BILL_STATUSES)[number];
 
 export type Schedule = Pick<Bill, 'kind' | 'dueDate' | 'dueDay' | 'startMonth' | 'endMonth'>;
 
+/** A schedule is always written whole, since half of one may not fit another member's half. */
+export function scheduleOf({ kind, dueDate, dueDay, startMonth, endMonth }: Schedule): Schedule {
+  return { kind, dueDate, dueDay, startMonth, endMonth };
+}
+
 /** One bill in one month. */
 export interface Occurrence {
   bill: Bill;
@@ -52,7 +57,11 @@ export const periodsOfMonth = (month: string) => [month, String(parseInt(month))
 export const dueDateIn = ({ kind, dueDate, dueDay }: Schedule, month: string) =>
   kind === 'one_off' && dueDate ? dueDate : dayInMonth(month, dueDay ?? 1);
 
-const byPaidAt = (a: BillPayment, b: BillPayment) => (a.paidAt + a.id < b.paidAt + b.id ? -1 : 1);
+export const byPaidAt = (a: BillPayment, b: BillPayment) => (a.paidAt + a.id < b.paidAt + b.id ? -1 : 1);
+
+/** A paid month keeps the price that was paid. A one-off bill has only its present one. */
+export const priceOf = (bill: Bill, payment: BillPayment | undefined) =>
+  (bill.kind === 'monthly' ? payment?.amountMinor : null) ?? bill.amountMinor;
 
 function occurrenceOf(bill: Bill, month: string, paymentsOf: PaymentsOf, today: string): Occurrence {
   const monthly = bill.kind === 'monthly';
@@ -64,7 +73,7 @@ function occurrenceOf(bill: Bill, month: string, paymentsOf: PaymentsOf, today: 
     bill,
     month,
     dueDate,
-    amountMinor: (monthly ? payments[0]?.amountMinor : null) ?? bill.amountMinor,
+    amountMinor: priceOf(bill, payments[0]),
     status: payments.length > 0 ? 'paid' : unpaidStatus,
     payments,
   };

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { CURRENCIES } from '../currencies';
 import { LIMITS } from '../limits';
-import { plainCharacters } from './characters';
+import { plainCharacters } from '../characters';
 import { decimalAmount, editableAmount, formatAmount } from './formatAmount';
 import { notationFor } from './notation';
 import { readAmount } from './readAmount';

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { plainCharacters } from './characters';
+import { plainCharacters } from '../characters';
 import type { Notation } from './notation';
 
 export type AmountProblem =

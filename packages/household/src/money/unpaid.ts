@@ -1,4 +1,4 @@
-import { addDays, monthOf } from '../calendar';
+import { addDays, monthAt, monthNumber, monthOf } from '../calendar';
 import type { Bill, BillPayment } from '../rows/tables';
 import { dueDateIn, monthSpan, sumAmounts, type PaymentsOf } from './occurrences';
 
@@ -11,11 +11,6 @@ export interface Unpaid {
   /** Overdue, or due within three days. */
   urgent: boolean;
 }
-
-// Counting months as numbers keeps a bill that started decades ago cheap.
-const monthNumber = (month: string) => Number(month.slice(0, 4)) * 12 + Number(month.slice(5)) - 1;
-const monthAt = (number: number) =>
-  `${String(Math.floor(number / 12)).padStart(4, '0')}-${String((number % 12) + 1).padStart(2, '0')}`;
 
 function unpaidUpTo(horizon: string, bill: Bill, payments: readonly BillPayment[]): Unpaid[] {
   if (bill.kind === 'one_off' && payments.length > 0) return [];

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { deleteRow } from '../edits';
 import { otherListsWaiting, recentPurchase } from './hints';
-import { BEN, MARKET, PHARMACY, testShop } from './testShop';
+import { BEN, MARKET, PHARMACY, testShop } from './testing';
 import { clearBought, markBought } from './ticking';
 
 describe('adding what is already waiting', () => {

@@ -5,7 +5,7 @@ import { sectionsOf } from './aisles';
 import { stepAmount } from './amounts';
 import { planEdit } from './editing';
 import { linesToBuy } from './lines';
-import { BEN, MARKET, PHARMACY, testShop } from './testShop';
+import { BEN, MARKET, PHARMACY, testShop } from './testing';
 import { deleteItems, markBought, planUntick } from './ticking';
 
 function shopWith(...entries) {

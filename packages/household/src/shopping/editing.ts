@@ -1,4 +1,4 @@
-import { sameValue, updateRow, type Edit } from '../edits';
+import { changeRow, sameValue, type Edit } from '../edits';
 import type { Aisle } from '../rows/shopping';
 import { mergeInto, setAmount, type Plan } from './adding';
 import { aisleOf } from './aisles';
@@ -61,7 +61,7 @@ export function planEdit(shopper: Shopper, opened: Line, changes: LineChanges): 
       ...(listId !== undefined && { listId }),
       ...(note !== undefined && { note: index === 0 ? note : null }),
     };
-    return Object.keys(changed).length > 0 ? [updateRow('listItems', id, changed)] : [];
+    return changeRow('listItems', id, changed);
   });
   const live = new Set(line.items.map(({ id }) => id));
   const amounts = amountEdits(opened, changes.amounts ?? []).filter(({ rowId }) => live.has(rowId));

@@ -10,6 +10,6 @@ export { filledLines, readLine, readListText, writeListText, type TextLine } fro
 export { readQuantity, writeQuantity } from './numbers';
 export { pasteEdits, previewPaste, type PastedLine } from './pasting';
 export { forgetProduct, knownNames, type Shopper } from './products';
-export { checkWanted, tidyName, type EntryProblem, type Unreadable, type Wanted } from './readEntry';
+export { checkWanted, type EntryProblem, type Unreadable, type Wanted } from './readEntry';
 export { matchingSuggestions, recalledAmount, usualSuggestions, type Suggestion } from './suggestions';
 export { clearBought, deleteItems, markBought, planUntick } from './ticking';

@@ -1,4 +1,5 @@
 import { normalizeName } from '../names';
+import { perRow } from './perRow';
 
 const PLAIN = /^[ -~]*$/;
 const INVISIBLE = /[\u00ad\u061c\u200c-\u200f\u202a-\u202e\u2060-\u2069]|[\ufe00-\ufe0f]/g;
@@ -34,16 +35,6 @@ export function searchKey(name: string): string {
     .normalize('NFD')
     .replace(ACCENTS, '')
     .replace(/[øłđæœ]/g, (letter) => STROKED[letter] ?? letter);
-}
-
-/** Remembers an answer for as long as its row lives. A row keeps its identity until it changes. */
-export function perRow<Row extends object, Answer>(work: (row: Row) => Answer): (row: Row) => Answer {
-  const answers = new WeakMap<Row, Answer>();
-  return (row) => {
-    let answer = answers.get(row);
-    if (answer === undefined) answers.set(row, (answer = work(row)));
-    return answer;
-  };
 }
 
 export const keyOf = perRow((row: { name: string }) => itemKey(row.name));

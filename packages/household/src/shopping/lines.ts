@@ -1,7 +1,8 @@
 import type { ListItem } from '../rows/tables';
 import { sameUnit, type Amount } from './amounts';
 import { BOUGHT_BY_LIST, ITEMS_BY_KEY, TO_BUY_BY_LIST, type ShoppingRows } from './indexes';
-import { keyOf, perRow } from './itemKey';
+import { keyOf } from './itemKey';
+import { perRow } from './perRow';
 
 /** What a list shows as one row: an item, or the twins that two members added without seeing each other's. */
 export interface Line {

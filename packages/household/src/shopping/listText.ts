@@ -1,16 +1,10 @@
 import { sameValue } from '../edits';
 import { LIMITS } from '../limits';
+import { tidyName } from '../names';
 import { isOne, ONE, type Amount } from './amounts';
 import type { Line } from './lines';
 import { readQuantity, writeQuantity } from './numbers';
-import {
-  checkWanted,
-  readEntry,
-  tidyName,
-  type IsKnownName,
-  type Unreadable,
-  type Wanted,
-} from './readEntry';
+import { checkWanted, readEntry, type IsKnownName, type Unreadable, type Wanted } from './readEntry';
 
 const LINE_END = /[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET =

@@ -1,3 +1,4 @@
+import { plainDigitsInPlace } from '../characters';
 import { LIMITS } from '../limits';
 
 export type QuantityProblem = 'notANumber' | 'ambiguousNumber' | 'aboveZero' | 'tooLarge';
@@ -7,17 +8,9 @@ const FRACTIONS: Record<string, number> = { '½': 1 / 2, '¼': 1 / 4, '¾': 3 / 
 /** Matches what might be meant as a quantity. `readQuantity` says whether it is one. */
 export const NUMBER = String.raw`(?:(?:\d+ ?)?[½¼¾⅓⅔]|(?:\d+ )?\d+/\d+|\d{1,3} \d{3}(?![\d.,])|[.,]?\d+(?:[.,']\d+)*)`;
 
-/** The zero of the full-width, Arabic, Persian, Devanagari, Bengali and Thai digits. */
-const ZEROS = [0xff10, 0x660, 0x6f0, 0x966, 0x9e6, 0xe50];
-const OTHER_DIGIT = /[\uff10-\uff19\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59]/g;
-
 /** Swaps one character for one, so that a position in the result is the same position in the text. */
 export function withPlainDigits(text: string): string {
-  return text
-    .replace(OTHER_DIGIT, (digit) => {
-      const code = digit.charCodeAt(0);
-      return String(code - (ZEROS.find((zero) => code >= zero && code <= zero + 9) ?? code));
-    })
+  return plainDigitsInPlace(text)
     .replace(/[．٫]/g, '.')
     .replace(/，/g, ',')
     .replace(/⁄/g, '/')

@@ -4,7 +4,7 @@ import { linesToBuy } from './lines';
 import { readListText, writeListText } from './listText';
 import { pasteEdits, previewPaste } from './pasting';
 import { knownNames } from './products';
-import { MARKET, PHARMACY, testShop } from './testShop';
+import { MARKET, PHARMACY, testShop } from './testing';
 import { markBought } from './ticking';
 
 const preview = (shop, text, listId = MARKET) =>

@@ -1,4 +1,5 @@
 import { LIMITS } from '../limits';
+import { tidyName } from '../names';
 import { listItemFields } from '../rows/shopping';
 import type { Amount } from './amounts';
 import { itemKey, searchKey } from './itemKey';
@@ -89,8 +90,6 @@ function readTrailing(text: string, plain: string): NameAndAmount | Unreadable |
   const match = TRAILING_UNIT.exec(plain);
   return match ? reading(text.slice(0, match.index), match[1] ?? '', match[2]) : undefined;
 }
-
-export const tidyName = (name: string) => name.replace(/[\s\u0085\u200b]+/g, ' ').trim();
 
 /** Checks a name and a note against the limits of a stored item. */
 export function checkWanted(wanted: Wanted): Wanted | Unreadable {

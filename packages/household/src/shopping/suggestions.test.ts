@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { planEdit } from './editing';
 import { forgetProduct } from './products';
 import { matchingSuggestions, recalledAmount, usualSuggestions } from './suggestions';
-import { MARKET, testShop } from './testShop';
+import { MARKET, testShop } from './testing';
 import { clearBought, markBought, planUntick } from './ticking';
 
 function afterBuying(...entries) {

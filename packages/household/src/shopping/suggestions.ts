@@ -2,8 +2,9 @@ import type { ListItem } from '../rows/tables';
 import type { Amount } from './amounts';
 import { justBoughtLine } from './hints';
 import { ALL_BOUGHT, PRODUCTS_BY_USE, type ShoppingRows } from './indexes';
-import { keyOf, perRow, searchKey } from './itemKey';
+import { keyOf, searchKey } from './itemKey';
 import { waitingLine } from './lines';
+import { perRow } from './perRow';
 import { findProduct, isForgotten, type Shopper } from './products';
 
 /** A product, or a bought item that no product stands for. */

@@ -16,6 +16,8 @@ it.each([
   [{ unit: 'day', every: '' }, 'repeat.every aboveZero'],
   [{ unit: 'day', every: '1,5' }, 'repeat.every wholeNumber'],
   [{ unit: 'day', every: 'two' }, 'repeat.every wholeNumber'],
+  [{ unit: 'day', every: '2²' }, 'repeat.every wholeNumber'],
+  [{ unit: 'day', every: '٣٦٦' }, 'repeat.every tooLarge'],
   [{ unit: 'day', every: '366' }, 'repeat.every tooLarge'],
 ])('names the field and the broken rule (%#)', (fields, problem) => {
   expect(problems(fields)).toEqual([problem]);

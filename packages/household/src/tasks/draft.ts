@@ -1,3 +1,4 @@
+import { plainCharacters } from '../characters';
 import { changedFields, createRow, type Actor, type Edit } from '../edits';
 import type { Fields, Task } from '../rows/tables';
 import { taskFields, type RepeatRule } from '../rows/tasks';
@@ -60,7 +61,7 @@ export function toggleWeekday(draft: TaskDraft, weekday: number, today: string):
 function fieldsOf(draft: TaskDraft) {
   const { title, assigneeId, dueDate, unit, from } = draft;
   const repeat = unit && {
-    every: Number(draft.every.normalize('NFKC').replace(',', '.')),
+    every: Number(plainCharacters(draft.every).replace(',', '.')),
     unit,
     from,
     weekdays: unit === 'week' ? [...draft.weekdays].sort() : [],

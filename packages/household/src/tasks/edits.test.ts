@@ -15,7 +15,7 @@ import {
   statusAfter,
   stopSeries,
 } from './edits';
-import { SEEDED } from './testing';
+import { SEEDED } from '../testing';
 
 const [familyId, ANA, BEN, MIA, BINS] = ['casa', 'ana', 'ben', 'mia', 'bins'].map((name) => deriveId(name));
 const NEXT = nextTaskId(BINS);

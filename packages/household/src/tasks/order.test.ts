@@ -5,7 +5,7 @@ import { dayOf } from '../calendar';
 import { repeatRule } from '../rows/tasks';
 import { compareTasks, countDue, countFinishedThisWeek, sectionOf } from './order';
 import { nextSchedule } from './recurrence';
-import { SEEDED } from './testing';
+import { SEEDED } from '../testing';
 
 const SECTIONS = ['overdue', 'today', 'later', 'completed'];
 const day = fc.integer({ min: 10, max: 19 }).map((number) => `2027-01-${number}`);

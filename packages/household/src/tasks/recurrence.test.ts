@@ -3,7 +3,7 @@ import { afterEach, describe, expect, it, vi } from 'vitest';
 
 import { repeatRule } from '../rows/tasks';
 import { nextSchedule, scheduleAfterSkip, thisWeekend } from './recurrence';
-import { anyDay, DAY_MS, SEEDED, TIME_ZONES, utcDay } from './testing';
+import { anyDay, DAY_MS, SEEDED, TIME_ZONES, utcDay } from '../testing';
 
 const rule = (fields) => repeatRule.parse({ every: 1, from: 'due', ...fields });
 const shift = (day, days) => utcDay(Date.parse(day) + days * DAY_MS);

@@ -1,9 +1,8 @@
-import { addDays, addMonths, dayInMonth, daysBetween, monthOf, weekdayOf } from '../calendar';
+import { addDays, addMonths, dayInMonth, daysBetween, monthNumber, monthOf, weekdayOf } from '../calendar';
 import type { RepeatRule } from '../rows/tasks';
 
 const daysSinceMonday = (weekday: number) => (weekday + 6) % 7;
 const dayNumber = (day: string) => Number(day.slice(8));
-const monthNumber = (day: string) => Number(day.slice(0, 4)) * 12 + Number(day.slice(5, 7));
 const later = (a: string, b: string | null) => (b !== null && b > a ? b : a);
 
 /** A week starts on Monday on every device, so that they all work out the same dates. */

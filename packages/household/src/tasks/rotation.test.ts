@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
 import { nextTurn } from './rotation';
-import { SEEDED } from './testing';
+import { SEEDED } from '../testing';
 
 const PEOPLE = ['ana', 'ben', 'mia', 'leo', 'zoe'];
 const everyone = () => true;

@@ -1,4 +1,5 @@
-import { itemKey, tidyName, type Unreadable, type Wanted } from '@family-organizer/household/shopping';
+import { tidyName } from '@family-organizer/household';
+import { itemKey, type Unreadable, type Wanted } from '@family-organizer/household/shopping';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 

@@ -1,9 +1,9 @@
+import { tidyName } from '@family-organizer/household';
 import {
   checkWanted,
   knownNames,
   readLine,
   readQuantity,
-  tidyName,
   type ShoppingRows,
   type Unreadable,
   type Wanted,

@@ -1,8 +1,7 @@
-import { LIMITS } from '@family-organizer/household';
+import { LIMITS, tidyName } from '@family-organizer/household';
 import {
   readQuantity,
   stepAmount,
-  tidyName,
   writeQuantity,
   type Amount,
   type Unreadable,

@@ -9,6 +9,10 @@ function digitValue(digit: string): string {
   return String(place % 10);
 }
 
+/** Keeps every position, so it leaves alone the rare digits that take two code units. */
+export const plainDigitsInPlace = (text: string) =>
+  text.replace(OTHER_DIGITS, (digit) => (digit.length === 1 ? digitValue(digit) : digit));
+
 /**
  * Text with ASCII digits and one form of each separator. NFKC would not do: it leaves other scripts' digits
  * alone, and turns "12²" into 122.
