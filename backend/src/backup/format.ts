@@ -18,6 +18,7 @@ const LINE_CHARACTERS = 16_000_000;
 
 const headerSchema = z.object({
   schema: z.int().min(1),
+  instanceId: z.string(),
   epoch: z.string(),
   createdAt: z.iso.datetime(),
   /** The generated signing secret, without which no session would outlive the data folder. */

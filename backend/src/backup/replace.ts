@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { sql } from 'kysely';
 
 import type { Database } from '../db/database';
@@ -7,8 +9,11 @@ import { beginEpoch } from '../services/sync/epoch';
 import type { Snapshot } from './snapshot';
 import { tablesAt, untyped } from './tables';
 
-/** Gives the function that puts the present sessions and passwords in place of those of the backup. */
-async function setSignInsAside(db: Db) {
+/**
+ * Gives the function that puts the present sessions and passwords in place of those of the backup. An account that
+ * only the backup has was deleted, unless an earlier restore took it away: then it keeps the backup's sessions.
+ */
+async function setSignInsAside(db: Db, restoredSince: boolean) {
   const run = async (...statements: string[]) => {
     for (const statement of statements) await sql.raw(statement).execute(db);
   };
@@ -18,7 +23,7 @@ async function setSignInsAside(db: Db) {
   );
   return () =>
     run(
-      `delete from sessions`,
+      `delete from sessions ${restoredSince ? `where "userId" in (select id from "keptPasswords")` : ''}`,
       `insert into sessions select * from "keptSessions" where "userId" in (select id from accounts)`,
       `update accounts set "passwordHash" = kept."passwordHash"
         from "keptPasswords" as kept where kept.id = accounts.id`,
@@ -44,7 +49,7 @@ async function load(database: Database, snapshot: Snapshot, migrations: readonly
 /**
  * Puts a snapshot in place of everything in the database. Call it inside a transaction.
  *
- * If the database is a later state of the snapshot, its sessions and passwords stay: a phone that has signed in
+ * If the snapshot came from this database, its sessions and passwords stay: a phone that has signed in
  * since can send back what it holds, and one that was signed out, or a password that was changed, gets no way in.
  */
 export async function replaceData(
@@ -55,10 +60,12 @@ export async function replaceData(
 ): Promise<{ keptSignIns: boolean }> {
   const { db } = database;
   const version = await readSchemaVersion(database);
-  const keptSignIns =
-    version === migrations.length &&
-    (await db.selectFrom('instance').select('epoch').executeTakeFirst())?.epoch === snapshot.epoch;
-  const putSignInsBack = keptSignIns ? await setSignInsAside(db) : undefined;
+  const present =
+    version === migrations.length
+      ? await db.selectFrom('instance').selectAll().executeTakeFirst()
+      : undefined;
+  const keptSignIns = present?.id === snapshot.instanceId;
+  const putSignInsBack = keptSignIns && (await setSignInsAside(db, present.epoch !== snapshot.epoch));
 
   for (const table of (await tablesAt(migrations.slice(0, version))).toReversed()) {
     await db.schema.dropTable(table).ifExists().execute();
@@ -66,7 +73,8 @@ export async function replaceData(
   if (version > 0) await db.schema.dropTable('socket_io_attachments').ifExists().execute();
 
   await load(database, snapshot, migrations);
-  await putSignInsBack?.();
+  if (putSignInsBack) await putSignInsBack();
+  else await db.updateTable('instance').set({ id: randomUUID() }).execute();
   await beginEpoch(db, now);
   return { keptSignIns };
 }

@@ -58,7 +58,7 @@ describe.each(DIALECTS)('on %s', (dialect) => {
     expect(await ana.row('listItems', jam)).toMatchObject({ name: 'Jam' });
   });
 
-  test('sign-ins, sign-outs and new passwords outlive a restore, and later accounts do not', async () => {
+  test('sign-ins, sign-outs and new passwords outlive restores, and later accounts do not', async () => {
     const { home, ana, ben, restoreAndStart } = await backedUp(dialect);
     const bensNewPhone = await ben.signInAgain();
     await bensNewPhone.ok('POST /account/password', {
@@ -66,13 +66,25 @@ describe.each(DIALECTS)('on %s', (dialect) => {
       newPassword: 'a better one',
     });
     const dan = await Person.signUp(home.send, 'Dan');
-    await restoreAndStart();
+    const { kept } = await restoreAndStart();
 
     const statusOf = async (person: Person) => (await person.call('GET /sync/pull')).status;
-    expect(await Promise.all([ana, bensNewPhone, ben, dan].map(statusOf))).toEqual([200, 200, 401, 401]);
+    const statuses = () => Promise.all([ana, bensNewPhone, ben, dan].map(statusOf));
+    expect(await statuses()).toEqual([200, 200, 401, 401]);
+    await restoreAndStart();
+    expect(await statuses()).toEqual([200, 200, 401, 401]);
     const signIn = async (password: string) =>
       (await home.send('POST /auth/login', { email: ben.email, password })).status;
     expect([await signIn(PASSWORD), await signIn('a better one')]).toEqual([401, 200]);
+    await restoreAndStart(kept);
+    expect(await statuses()).toEqual([200, 200, 401, 200]);
+  });
+
+  test("undoing the restore of another server's backup signs nobody out", async () => {
+    const [{ ana, restoreAndStart }, other] = [await backedUp(dialect), await backedUp('sqlite')];
+    const { kept } = await restoreAndStart(other.file);
+    await restoreAndStart(kept);
+    expect((await ana.call('GET /sync/pull')).status).toBe(200);
   });
 
   test('a refresh token that was rotated after the backup works on a new machine', async () => {

@@ -18,6 +18,7 @@ export interface Batch {
 export interface Snapshot {
   /** How many migrations the database had had. */
   schema: number;
+  instanceId: string;
   epoch: string;
   batches: AsyncIterable<Batch> | Iterable<Batch>;
 }
@@ -46,12 +47,12 @@ async function* readPostgres({ db }: Database, table: string): AsyncGenerator<Ba
 export async function readSnapshot(database: Database, migrations = MIGRATIONS): Promise<Snapshot> {
   const schema = await readSchemaVersion(database);
   refuseNewerSchema(schema, migrations);
-  const { epoch } = await database.db.selectFrom('instance').select('epoch').executeTakeFirstOrThrow();
+  const { id, epoch } = await database.db.selectFrom('instance').selectAll().executeTakeFirstOrThrow();
   const tables = await tablesAt(migrations.slice(0, schema));
   const read = database.dialect === 'sqlite' ? readSqlite : readPostgres;
 
   async function* batches() {
     for (const table of tables) if (!LEFT_OUT.includes(table)) yield* read(database, table);
   }
-  return { schema, epoch, batches: batches() };
+  return { schema, instanceId: id, epoch, batches: batches() };
 }

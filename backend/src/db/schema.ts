@@ -41,7 +41,8 @@ export interface StoredRow extends Synced {
 export interface Tables extends Record<PushedTable, StoredRow> {
   schemaVersion: { version: number };
   /** One row. */
-  instance: { epoch: string; restoredAt: string | null };
+  /** `id` lasts through the restores of this database's own backups, and `epoch` changes with each. */
+  instance: { id: string; epoch: string; restoredAt: string | null };
   accounts: AccountRecord;
   sessions: { id: string; userId: string; generation: number; refreshedAt: number };
   families: FamilyRecord;

@@ -34,7 +34,7 @@ const SYNCED_TABLES = {
 
 const OTHER_TABLES = {
   schemaVersion: `version integer not null`,
-  instance: `epoch text not null, "restoredAt" text`,
+  instance: `id text not null, epoch text not null, "restoredAt" text`,
   accounts: `id text primary key, email text unique, "passwordHash" text, "appleSubject" text unique,
     "displayName" text not null, "avatarColor" text not null, "createdAt" text not null`,
   sessions: `id text primary key, "userId" text not null references accounts on delete cascade,
@@ -60,7 +60,7 @@ export async function createTables({ db, dialect }: Database): Promise<void> {
     `create index "membershipsByUser" on memberships ("userId")`,
     `create unique index "oneFamilyPerUser" on memberships ("userId") where "removedAt" is null`,
     `insert into "schemaVersion" values (1)`,
-    `insert into instance values ('${randomUUID()}', null)`,
+    `insert into instance values ('${randomUUID()}', '${randomUUID()}', null)`,
   ];
   // Only PostgreSQL has several nodes. The socket adapter passes its larger messages through this table.
   if (dialect === 'postgres') {
