@@ -25,12 +25,13 @@ export function answerLabel(question: Question): string {
 }
 
 function wordQuestion(question: Question, rows: ShownRows, now: string) {
-  const { name, amounts, first } = question.line;
   const label = answerLabel(question);
   if (question.kind === 'justBought') {
-    const message = joinParts(name, purchaseInWords(rows, first.boughtBy, first.boughtAt, dayOf(now)));
+    const { by, at } = question.purchase;
+    const message = joinParts(question.name, purchaseInWords(rows, by, at, dayOf(now)));
     return { title: t('lists.question.justBought'), message, label };
   }
+  const { name, amounts, first } = question.line;
   const list = rows.get('shoppingLists', first.listId)?.name;
   const message = t('lists.question.isOnList', { name, list, amount: amountsInWords(amounts) });
   return { title: t('lists.question.duplicate'), message, label };

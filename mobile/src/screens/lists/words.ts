@@ -48,7 +48,7 @@ export function purchaseWarning(
   const purchase = recentPurchase(rows, key, now);
   if (!purchase || purchase.by === userId) return undefined;
   const warning = t('lists.item.justBought', { name: nameOfMember(rows, purchase.by) });
-  return joinParts(warning, momentInWords(purchase.at, dayOf(now)));
+  return joinParts(warning, purchase.at && momentInWords(purchase.at, dayOf(now)));
 }
 
 export function otherListsHint(rows: ShownRows, listId: string, key: string) {

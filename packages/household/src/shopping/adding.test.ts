@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { deleteRow } from '../edits';
+import { planAdd } from './adding';
 import { otherListsWaiting, recentPurchase } from './hints';
 import { BEN, MARKET, PHARMACY, testShop } from './testing';
 import { clearBought, markBought } from './ticking';
@@ -86,7 +87,7 @@ describe('adding what was just bought', () => {
 
   it('says who bought it and puts it back as it was', () => {
     const shop = afterBenBoughtMilk();
-    expect(shop.plan('milk')).toMatchObject({ kind: 'justBought', line: { first: { boughtBy: BEN } } });
+    expect(shop.plan('milk')).toMatchObject({ kind: 'justBought', purchase: { by: BEN } });
     shop.add('milk');
     expect([shop.toBuy(), shop.bought()]).toEqual([['2 Milk (blue)'], []]);
     expect(recentPurchase(shop.rows, 'milk', shop.as().now)).toBeUndefined();
@@ -104,6 +105,21 @@ describe('adding what was just bought', () => {
     expect(recentPurchase(shop.rows, 'milk', shop.as().now)).toMatchObject({ by: BEN });
     shop.hoursPass(24);
     expect(recentPurchase(shop.rows, 'milk', shop.as().now)).toBeUndefined();
+  });
+
+  it('asks after Clear bought too, and then stops warning', () => {
+    const shop = afterBenBoughtMilk();
+    shop.commit(clearBought(shop.as(BEN), MARKET), BEN);
+    expect(shop.plan('Milk')).toMatchObject({ kind: 'justBought', purchase: { by: BEN } });
+    shop.add('Milk');
+    expect(shop.toBuy()).toEqual(['1 Milk']);
+    expect(recentPurchase(shop.rows, 'milk', shop.as().now)).toBeUndefined();
+  });
+
+  it('does not remind the member who bought it and cleared it', () => {
+    const shop = afterBenBoughtMilk();
+    shop.commit(clearBought(shop.as(BEN), MARKET), BEN);
+    expect(planAdd(shop.as(BEN), MARKET, { name: 'Milk', amount: null, note: null }).kind).toBe('ready');
   });
 
   it('asks nothing a day later', () => {

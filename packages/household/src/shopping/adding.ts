@@ -1,7 +1,7 @@
 import { createRow, deleteRow, updateRow, type Edit } from '../edits';
 import { LIMITS } from '../limits';
 import { addToAmount, ONE, sameUnit, stepAmount, type Amount } from './amounts';
-import { justBoughtLine } from './hints';
+import { justBoughtLine, recentPurchase, type RecentPurchase } from './hints';
 import { itemKey } from './itemKey';
 import { joinNotes, waitingLine, type Line } from './lines';
 import { recordUse, retractPurchase, type Shopper } from './products';
@@ -13,7 +13,7 @@ export type Plan = { kind: 'ready'; edits: Edit[] } | Question;
 export type Question =
   /** `amount` is the new total, or, when `summed` is false, one in another unit that will stand beside it. */
   | { kind: 'duplicate'; line: Line; amount: Amount; summed: boolean; edits: Edit[] }
-  | { kind: 'justBought'; line: Line; edits: Edit[] };
+  | { kind: 'justBought'; name: string; purchase: RecentPurchase; edits: Edit[] };
 
 export const UNBOUGHT = { bought: false, boughtBy: null, boughtAt: null } as const;
 
@@ -66,7 +66,8 @@ function putBack(shopper: Shopper, line: Line, { amount, note }: Wanted): Questi
       ]
     : line.items.map(({ id }) => updateRow('listItems', id, UNBOUGHT));
   edits.push(...addNote(shopper, line, note), ...retractPurchase(shopper, line.first, { wasASlip: false }));
-  return { kind: 'justBought', line, edits };
+  const purchase = { by: line.first.boughtBy, at: line.first.boughtAt };
+  return { kind: 'justBought', name: line.name, purchase, edits };
 }
 
 export function planAdd(shopper: Shopper, listId: string, wanted: Wanted): Plan {
@@ -76,5 +77,10 @@ export function planAdd(shopper: Shopper, listId: string, wanted: Wanted): Plan 
   if (waiting) return mergeInto(shopper, waiting, amount ? [amount] : [], note);
   const bought = justBoughtLine(shopper.rows, listId, key, shopper.now);
   if (bought) return putBack(shopper, bought, wanted);
-  return { kind: 'ready', edits: [newItem(shopper, listId, wanted), ...recordUse(shopper, name, amount)] };
+  const edits = [newItem(shopper, listId, wanted), ...recordUse(shopper, name, amount)];
+  // Cleared since, or bought from another list. Whoever bought it needs no reminder.
+  const purchase = recentPurchase(shopper.rows, key, shopper.now);
+  if (!purchase || purchase.by === shopper.userId) return { kind: 'ready', edits };
+  edits.push(...retractPurchase(shopper, { name, boughtAt: purchase.at }, { wasASlip: false }));
+  return { kind: 'justBought', name, purchase, edits };
 }

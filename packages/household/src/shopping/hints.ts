@@ -31,7 +31,7 @@ export function justBoughtLine(
 
 export interface RecentPurchase {
   by: string | null;
-  at: string;
+  at: string | null;
 }
 
 /** The last day's latest purchase of something, from any list, even if it has been cleared since. */

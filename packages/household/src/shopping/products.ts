@@ -72,7 +72,7 @@ export function recordPurchase(shopper: Shopper, purchase: Purchase, times = 1):
 /** Stops the warning about a purchase. One that was a slip of the finger is not counted either. */
 export function retractPurchase(
   shopper: Shopper,
-  item: ListItem,
+  item: Pick<ListItem, 'name' | 'boughtAt'>,
   { wasASlip }: { wasASlip: boolean },
 ): Edit[] {
   const product = findProduct(shopper.rows, itemKey(item.name));

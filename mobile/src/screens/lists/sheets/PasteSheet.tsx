@@ -5,7 +5,7 @@ import {
   type PastedLine,
   type TextLine,
 } from '@family-organizer/household/shopping';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -23,6 +23,9 @@ import { size, space } from '@/theme';
 
 import { answerLabel, shopperOf } from '../actions';
 import { amountLabel, joinParts, problemInWords, purchaseInWords } from '../words';
+
+/** More than fit a screen. The rest of a long paste is drawn once the sheet is up. */
+const FIRST_ROWS = 20;
 
 interface Props {
   listId: string;
@@ -53,6 +56,7 @@ function PasteSheet({ listId, lines, onAdded }: Props) {
     if (edits.length > 0) showUndo(t('lists.toasts.added', { count: adding.length }), replica.commit(edits));
   }
 
+  const drawn = useDeferredValue(preview.length, FIRST_ROWS);
   const count = chosen.filter(Boolean).length;
   return (
     <Sheet
@@ -62,7 +66,7 @@ function PasteSheet({ listId, lines, onAdded }: Props) {
         <Button label={count > 0 ? t('lists.paste.add', { count }) : t('lists.paste.done')} onPress={add} />
       }
     >
-      {preview.map((line, place) => (
+      {preview.slice(0, drawn).map((line, place) => (
         <PastedRow key={place} line={line} place={place} chosen={chosen[place] === true} onToggle={toggle} />
       ))}
     </Sheet>
@@ -97,11 +101,10 @@ const PastedRow = memo(function PastedRow({ line, place, chosen, onToggle }: Row
   }
 
   function markOf({ question }: PastedLine & { status: 'question' }) {
-    const { boughtBy, boughtAt } = question.line.first;
     const fact =
       question.kind === 'duplicate'
         ? t('lists.question.duplicate')
-        : purchaseInWords(rows, boughtBy, boughtAt, dayOf(new Date()));
+        : purchaseInWords(rows, question.purchase.by, question.purchase.at, dayOf(new Date()));
     return joinParts(fact, chosen && answerLabel(question));
   }
 
