@@ -8,7 +8,7 @@ import { radius, space, themedStyles } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { useOpenSheet } from './stack';
+import { titleIdOf, useOpenSheet } from './stack';
 
 const RISE = 32;
 
@@ -40,7 +40,7 @@ export function Sheet({ title, footer, flush, mayDismiss, children }: SheetProps
   return (
     <Animated.View style={[styles.panel, { paddingBottom: bottom + space.lg }, rising]}>
       <View style={styles.header}>
-        <Text variant="sheetTitle" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
+        <Text id={titleIdOf(sheet)} variant="sheetTitle" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
           {title}
         </Text>
         <IconButton icon="x" color="quiet" label={t('common.close')} onPress={dismiss} />

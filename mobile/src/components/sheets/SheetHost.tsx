@@ -1,13 +1,35 @@
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '@/platform/AboveKeyboard';
+import { focusWithin, rememberFocus } from '@/platform/focus';
 import { size, space, themedStyles } from '@/theme';
 
 import { carryToastOver, ToastHost } from '../toasts';
 import { SheetLayer } from './SheetLayer';
-import { SheetContext, useSheetStack } from './stack';
+import { SheetContext, useSheetStack, type OpenSheet } from './stack';
+
+/** A sheet takes the keyboard's focus, and hands it back to the control that opened it. */
+function Slot({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
+  const styles = useStyles();
+  const view = useRef<View>(null);
+  const [restoreFocus] = useState(rememberFocus);
+  useEffect(() => {
+    focusWithin(view.current);
+    return restoreFocus;
+  }, [restoreFocus]);
+  return (
+    <View
+      ref={view}
+      tabIndex={-1}
+      onAccessibilityEscape={() => sheet.dismiss.current()}
+      style={[styles.slot, covered && styles.covered]}
+    >
+      <SheetContext value={sheet}>{sheet.content}</SheetContext>
+    </View>
+  );
+}
 
 /** Shows the open sheets over its children. Only the latest is in view; the others keep their drafts. */
 export function SheetHost({ children }: { children: ReactNode }) {
@@ -25,13 +47,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
         bottomInset={insets.bottom}
       >
         {stack.map((sheet) => (
-          <View
-            key={sheet.key}
-            onAccessibilityEscape={dismiss}
-            style={[styles.slot, sheet !== top && styles.covered]}
-          >
-            <SheetContext value={sheet}>{sheet.content}</SheetContext>
-          </View>
+          <Slot key={sheet.key} sheet={sheet} covered={sheet !== top} />
         ))}
         {/* Last, because a browser gives the focus to the first thing that can take it. */}
         <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={dismiss} style={styles.backdrop} />
@@ -43,7 +59,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
 
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
-  slot: { width: '100%', maxWidth: size.column, flexShrink: 1, zIndex: 1 },
+  slot: { width: '100%', maxWidth: size.column, flexShrink: 1, zIndex: 1, outlineWidth: 0, outlineStyle: 'solid' },
   backdrop: { ...StyleSheet.absoluteFill },
   covered: { display: 'none' },
 }));

@@ -1,16 +1,33 @@
-import { useTranslation } from 'react-i18next';
+import { useEffect } from 'react';
 import { Modal } from 'react-native';
 
+import { useLatestCallback } from '@/hooks/useLatestCallback';
+
 import type { SheetLayerProps } from './SheetLayer';
+import { titleIdOf, useSheetStack } from './stack';
 
 /** In a browser a `Modal` keeps the focus inside the sheet, and answers Escape. */
 export function SheetLayer({ open, onDismiss, behind, children }: SheetLayerProps) {
-  const { t } = useTranslation();
+  const top = useSheetStack((stack) => stack.at(-1));
+  const dismiss = useLatestCallback(onDismiss);
+
+  // The browser's Back closes the sheet and stays on the screen, as Android's does.
+  useEffect(() => {
+    if (!open) return;
+    const catchBack = (event: NavigateEvent) => {
+      if (event.navigationType !== 'traverse' || !event.userInitiated) return;
+      event.preventDefault();
+      dismiss();
+    };
+    window.navigation?.addEventListener('navigate', catchBack);
+    return () => window.navigation?.removeEventListener('navigate', catchBack);
+  }, [open, dismiss]);
+
   return (
     <>
       {behind}
-      {open && (
-        <Modal transparent aria-label={t('common.dialog')} onRequestClose={onDismiss}>
+      {top && (
+        <Modal transparent aria-labelledby={titleIdOf(top)} onRequestClose={onDismiss}>
           {children}
         </Modal>
       )}

@@ -30,6 +30,8 @@ export function closeAllSheets() {
   for (const sheet of useSheetStack.getState()) sheet.close();
 }
 
+export const titleIdOf = (sheet: OpenSheet) => `sheet-title-${sheet.key}`;
+
 export const SheetContext = createContext<OpenSheet | null>(null);
 
 export function useOpenSheet(): OpenSheet {

@@ -3,6 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useFromRows } from '@/hooks/useRows';
+import { rememberFocus } from '@/platform/focus';
 
 import { tasksByFilter, type TaskFilter } from './indexes';
 
@@ -21,11 +22,19 @@ export function useSteadyTasks(filter: TaskFilter) {
     return () => running.forEach(clearTimeout);
   }, []);
 
+  const restoreFocus = useRef<() => void>(undefined);
+  useEffect(() => {
+    if (restoreFocus.current) requestAnimationFrame(restoreFocus.current);
+    restoreFocus.current = undefined;
+  }, [held]);
+
   const holdFor = useLatestCallback((ms: number) => {
     setHeld((current) => current ?? { filter, tasks });
     const timer = setTimeout(() => {
       timers.current.delete(timer);
-      if (timers.current.size === 0) setHeld(null);
+      if (timers.current.size > 0) return;
+      restoreFocus.current = rememberFocus();
+      setHeld(null);
     }, ms);
     timers.current.add(timer);
   });

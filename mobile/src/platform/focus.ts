@@ -1,0 +1,7 @@
+import type { View } from 'react-native';
+
+/** Notes what has the keyboard's focus, and returns how to give it back if it gets lost. Only a browser loses it. */
+export const rememberFocus = () => () => {};
+
+/** Brings the keyboard's focus to a view, unless something inside it has it. */
+export function focusWithin(_view: View | null) {}

@@ -1,0 +1,15 @@
+import type { View } from 'react-native';
+
+export function rememberFocus() {
+  const held = document.activeElement as HTMLElement;
+  return () => {
+    if (document.activeElement !== document.body) return;
+    // A list draws a row anew when it moves, and the id finds the same control in it.
+    (held.isConnected ? held : document.getElementById(held.id))?.focus({ preventScroll: true });
+  };
+}
+
+export function focusWithin(view: View | null) {
+  const element = view as HTMLElement | null;
+  if (!element?.contains(document.activeElement)) element?.focus({ preventScroll: true });
+}
