@@ -50,6 +50,7 @@ export function SignInScreen() {
             {...form.field('displayName')}
             {...thenFocus}
             label={t('auth.yourName')}
+            hint={t('auth.nameHint')}
             autoFocus
             autoComplete="name"
             autoCapitalize="words"

@@ -99,7 +99,8 @@ export function useSignIn() {
     const serverUrl = 'serverUrl' in reading ? reading.serverUrl : null;
     const code = codeFor(serverUrl);
     const found = 'fault' in reading ? { server: t(`auth.server.${reading.fault}`) } : {};
-    const body = form.check(schema, { ...form.values, code }, found);
+    const displayName = form.values.displayName.trim() || undefined;
+    const body = form.check(schema, { ...form.values, displayName, code }, found);
     if (body === undefined || serverUrl === null) return;
     settleServer();
     const attempt = async () => {

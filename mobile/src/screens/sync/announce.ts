@@ -59,7 +59,7 @@ export function announceNotices(client: Client): () => void {
       if (state.phase === before.phase && replicaOf(state) === replicaOf(before)) return;
       closeAllSheets();
       hideToast();
-      showRemoval(null);
+      if (before.phase === 'noFamily') showRemoval(null);
     }),
     // A moment later, so that the change of state which comes with a notice cannot hide its toast.
     client.onNotice((notice) => void setTimeout(() => announce(notice, replicaOf()))),
