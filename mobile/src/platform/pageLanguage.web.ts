@@ -1,0 +1,3 @@
+export function declareLanguage(language: string) {
+  document.documentElement.lang = language;
+}
