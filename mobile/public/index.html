@@ -27,9 +27,22 @@
         -webkit-tap-highlight-color: transparent;
         touch-action: manipulation;
       }
+      /* Buttons keep the browser's own two-tone ring, which shows on any fill. */
+      :is(input, textarea, select):focus-visible {
+        outline: 2px solid #006e94;
+        outline-offset: -1px;
+      }
+      textarea::placeholder {
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
       @media (prefers-color-scheme: dark) {
         html {
           background: #0c181d;
+        }
+        :is(input, textarea, select):focus-visible {
+          outline-color: #62c6ee;
         }
       }
       body {

@@ -11,15 +11,16 @@ interface Props {
   label: string;
   tone?: Tone;
   icon?: IconName;
+  variant?: 'pill' | 'badge';
   testID?: string;
 }
 
-export function Pill({ label, tone = 'neutral', icon, testID }: Props) {
+export function Pill({ label, tone = 'neutral', icon, variant = 'pill', testID }: Props) {
   const styles = useStyles();
   return (
     <View style={[styles.pill, styles[tone]]}>
       {icon && <Icon name={icon} size={14} color={tone} />}
-      <Text variant="pill" color={tone} testID={testID} style={styles.label}>
+      <Text variant={variant} color={tone} testID={testID} style={styles.label}>
         {label}
       </Text>
     </View>

@@ -18,7 +18,7 @@ export function SectionHeader({ title, action }: { title: string; action?: React
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: space.xs },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', paddingLeft: space.xs },
   plain: { paddingTop: space.lg, paddingBottom: space.sm },
-  title: { flex: 1 },
+  title: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,32 +1,36 @@
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
-import { font, LARGEST_TEXT_SCALE, textSize, themedStyles, type ColorName } from '@/theme';
+import { font, LARGEST_TEXT_SCALE, textSize, themedStyles, type ColorName, type FontWeight } from '@/theme';
 
-const variants = StyleSheet.create({
-  screenTitle: { ...font(900), fontSize: textSize(28) },
-  sheetTitle: { ...font(900), fontSize: textSize(23) },
-  heading: { ...font(800), fontSize: textSize(19) },
-  row: { ...font(700), fontSize: textSize(17) },
-  body: { ...font(400), fontSize: textSize(16) },
-  button: { ...font(800), fontSize: textSize(16) },
-  label: { ...font(700), fontSize: textSize(14) },
-  caption: { ...font(600), fontSize: textSize(13) },
-  pill: { ...font(800), fontSize: textSize(13) },
-  section: { ...font(800), fontSize: textSize(12), letterSpacing: 0.8, textTransform: 'uppercase' },
-});
-type Variant = keyof typeof variants;
+function face(
+  points: number,
+  weight: FontWeight,
+  color: ColorName,
+  most: number = LARGEST_TEXT_SCALE,
+  more?: TextStyle,
+) {
+  const { style } = StyleSheet.create({
+    // Without `minWidth`, a long word in a browser's row would push its neighbours off the screen.
+    style: { ...font(weight), fontSize: textSize(points, most), minWidth: 0, ...more },
+  });
+  return { style, color, most };
+}
 
-const DEFAULT_COLORS: Record<Variant, ColorName> = {
-  screenTitle: 'brand',
-  sheetTitle: 'title',
-  heading: 'title',
-  row: 'title',
-  body: 'body',
-  button: 'brand',
-  label: 'title',
-  caption: 'quiet',
-  pill: 'neutral',
-  section: 'quiet',
+// Titles and the bars around a screen grow less than its content, as a phone's own do, to leave it room.
+const VARIANTS = {
+  screenTitle: face(28, 900, 'brand', 1.3),
+  sheetTitle: face(23, 900, 'title', 1.4),
+  heading: face(19, 800, 'title', 1.7),
+  row: face(17, 700, 'title'),
+  body: face(16, 400, 'body'),
+  button: face(16, 800, 'brand'),
+  label: face(14, 700, 'title'),
+  caption: face(13, 600, 'quiet'),
+  pill: face(13, 800, 'neutral'),
+  badge: face(13, 800, 'neutral', 1.3),
+  unit: face(13, 600, 'quiet', 1.3),
+  tab: face(12, 600, 'quiet', 1.2),
+  section: face(12, 800, 'quiet', LARGEST_TEXT_SCALE, { letterSpacing: 0.8, textTransform: 'uppercase' }),
 };
 
 const useInks = themedStyles(
@@ -37,21 +41,19 @@ const useInks = themedStyles(
     >,
 );
 
-// In a browser's row, a long word would otherwise push its neighbours off the screen instead of breaking.
-const styles = StyleSheet.create({ text: { minWidth: 0 } });
-
 interface Props extends TextProps {
-  variant?: Variant;
+  variant?: keyof typeof VARIANTS;
   color?: ColorName;
 }
 
-export function Text({ variant = 'body', color = DEFAULT_COLORS[variant], style, ...props }: Props) {
+export function Text({ variant = 'body', color, style, ...props }: Props) {
   const inks = useInks();
+  const look = VARIANTS[variant];
   return (
     <NativeText
-      maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
+      maxFontSizeMultiplier={look.most}
       {...props}
-      style={[styles.text, variants[variant], inks[color], style]}
+      style={[look.style, inks[color ?? look.color], style]}
     />
   );
 }

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SyncBadge } from '@/screens/sync/SyncBadge';
-import { space, themedStyles } from '@/theme';
+import { space, textScale, themedStyles } from '@/theme';
 
 import { IconButton } from './IconButton';
 import { Column } from './Screen';
@@ -17,7 +17,7 @@ export function TabHeader({ title }: { title: string }) {
     <View style={{ paddingTop: useSafeAreaInsets().top }}>
       <Column>
         <View style={styles.tabBar}>
-          <Text variant="screenTitle" role="heading" numberOfLines={2} style={styles.title}>
+          <Text variant="screenTitle" role="heading" numberOfLines={2} style={styles.tabTitle}>
             {title}
           </Text>
           <SyncBadge />
@@ -27,8 +27,15 @@ export function TabHeader({ title }: { title: string }) {
   );
 }
 
-/** The header of a screen that opens over the tabs. Its children stand at the right. */
-export function BackHeader({ title, children }: { title: string; children?: ReactNode }) {
+interface BackHeaderProps {
+  title: string;
+  withBadge?: boolean;
+  /** Buttons at the right. */
+  children?: ReactNode;
+}
+
+/** The header of a screen that opens over the tabs. */
+export function BackHeader({ title, withBadge, children }: BackHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -37,9 +44,12 @@ export function BackHeader({ title, children }: { title: string; children?: Reac
       <Column>
         <View style={styles.backBar}>
           <IconButton icon="arrow-left" label={t('common.back')} onPress={navigation.goBack} />
-          <Text variant="heading" role="heading" numberOfLines={2} style={styles.title}>
-            {title}
-          </Text>
+          <View style={styles.middle}>
+            <Text variant="heading" role="heading" numberOfLines={2} style={styles.backTitle}>
+              {title}
+            </Text>
+            {withBadge && <SyncBadge />}
+          </View>
           {children}
         </View>
       </Column>
@@ -47,14 +57,19 @@ export function BackHeader({ title, children }: { title: string; children?: Reac
   );
 }
 
+// Decided by the text's size and not by what fits, so that no change of the badge moves the rows below it.
+const stacked = textScale > 1.25;
+const titleAndBadge = stacked
+  ? ({ alignItems: 'flex-start' } as const)
+  : ({ flexDirection: 'row', alignItems: 'center', columnGap: space.sm } as const);
+
 const useStyles = themedStyles((colors) => ({
   tabBar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
+    ...titleAndBadge,
     paddingHorizontal: space.lg,
     paddingTop: space.lg,
     paddingBottom: space.sm,
+    minHeight: 72,
   },
   raised: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.line },
   backBar: {
@@ -64,5 +79,7 @@ const useStyles = themedStyles((colors) => ({
     gap: space.xs,
     paddingHorizontal: space.xs,
   },
-  title: { flex: 1 },
+  middle: { ...titleAndBadge, flex: 1 },
+  tabTitle: stacked ? {} : { flex: 1, minWidth: 120 * textScale },
+  backTitle: stacked ? {} : { flex: 1, minWidth: 76 * textScale },
 }));

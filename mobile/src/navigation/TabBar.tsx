@@ -84,7 +84,7 @@ function Tab({
           </View>
         )}
       </View>
-      <Text variant="caption" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
+      <Text variant="tab" color={color} numberOfLines={1} adjustsFontSizeToFit style={styles.label}>
         {label}
       </Text>
     </Touchable>
@@ -97,7 +97,7 @@ const useStyles = themedStyles((colors) => ({
   tab: { flex: 1, alignItems: 'center', gap: 1, paddingVertical: 6 },
   icon: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radius.pill },
   selected: { backgroundColor: colors.brandTint },
-  label: { fontSize: 12, maxWidth: '100%' },
+  label: { maxWidth: '100%' },
   count: {
     position: 'absolute',
     top: -3,

@@ -1,5 +1,5 @@
-export { font, useFontsReady } from './fonts';
+export { font, useFontsReady, type FontWeight } from './fonts';
 export { LARGEST_TEXT_SCALE, radius, size, space } from './metrics';
 export type { ColorName } from './palettes';
-export { textSize, useTextScale } from './textScale';
+export { textScale, textSize } from './textScale';
 export { themedStyles, ThemeProvider, useColors, useScheme } from './theming';

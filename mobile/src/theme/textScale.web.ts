@@ -6,6 +6,6 @@ const USUAL_REM = 16;
 export const textSize = (points: number, most = LARGEST_TEXT_SCALE) =>
   `min(${points / USUAL_REM}rem, ${points * most}px)` as unknown as number;
 
-const scale = parseFloat(getComputedStyle(document.documentElement).fontSize) / USUAL_REM;
+const rem = parseFloat(getComputedStyle(document.documentElement).fontSize);
 
-export const useTextScale = () => Math.min(scale, LARGEST_TEXT_SCALE);
+export const textScale = Math.min(rem / USUAL_REM, LARGEST_TEXT_SCALE);

@@ -40,7 +40,14 @@ export function Sheet({ title, footer, flush, mayDismiss, children }: SheetProps
   return (
     <Animated.View style={[styles.panel, { paddingBottom: bottom + space.lg }, rising]}>
       <View style={styles.header}>
-        <Text id={titleIdOf(sheet)} variant="sheetTitle" role="heading" aria-level={2} numberOfLines={3} style={styles.title}>
+        <Text
+          id={titleIdOf(sheet)}
+          variant="sheetTitle"
+          role="heading"
+          aria-level={2}
+          numberOfLines={3}
+          style={styles.title}
+        >
           {title}
         </Text>
         <IconButton icon="x" color="quiet" label={t('common.close')} onPress={dismiss} />

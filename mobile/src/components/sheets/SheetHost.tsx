@@ -59,7 +59,14 @@ export function SheetHost({ children }: { children: ReactNode }) {
 
 const useStyles = themedStyles((colors) => ({
   stage: { flex: 1, justifyContent: 'flex-end', alignItems: 'center', backgroundColor: colors.scrim },
-  slot: { width: '100%', maxWidth: size.column, flexShrink: 1, zIndex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  slot: {
+    width: '100%',
+    maxWidth: size.column,
+    flexShrink: 1,
+    zIndex: 1,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   backdrop: { ...StyleSheet.absoluteFill },
   covered: { display: 'none' },
 }));

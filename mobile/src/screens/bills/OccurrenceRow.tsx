@@ -8,7 +8,7 @@ import { IconButton } from '@/components/IconButton';
 import { SwipeRow } from '@/components/SwipeRow';
 import { Text } from '@/components/Text';
 import { useReplica } from '@/hooks/useReplica';
-import { useRow } from '@/hooks/useRows';
+import { useShortName } from '@/hooks/useShortName';
 import { useToday } from '@/hooks/useToday';
 import { formatDay, momentInWords } from '@/i18n/formats';
 import { navigationRef } from '@/navigation/routes';
@@ -27,12 +27,12 @@ function Row({ occurrence, notation }: Props) {
   const today = useToday();
   const { bill, month, status, payments } = occurrence;
   const [payment] = payments;
-  const payer = useRow('users', payment?.paidBy);
+  const payer = useShortName(payment?.paidBy);
 
   const amount = formatAmount(occurrence.amountMinor, notation);
   const caption = payment
     ? t('bills.paidBy', {
-        name: payer?.displayName ?? t('common.someone'),
+        name: payer ?? t('common.someone'),
         when: momentInWords(payment.paidAt, today),
       })
     : t(`bills.dueOn.${bill.kind}`, { day: formatDay(occurrence.dueDate, today) });

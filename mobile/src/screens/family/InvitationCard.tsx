@@ -13,7 +13,7 @@ import { useIsAdmin } from '@/hooks/useMembers';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, formatDay } from '@/i18n/formats';
 import { canShare, copyText, shareText } from '@/platform/share';
-import { size, space } from '@/theme';
+import { size, space, textScale } from '@/theme';
 
 import { QrSheet } from './QrSheet';
 import { useInvitation } from './useInvitation';
@@ -104,8 +104,8 @@ export function InvitationCard({ family }: { family: Family }) {
 
 const styles = StyleSheet.create({
   card: { paddingTop: space.xs, gap: 0 },
-  header: { minHeight: size.touch, flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  header: { minHeight: size.touch, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 96 * textScale, paddingVertical: space.sm },
   code: { fontSize: 31, letterSpacing: 3, marginTop: -space.xs },
   expired: { textDecorationLine: 'line-through' },
   actions: { marginTop: space.md },

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Avatar } from '@/components/Avatar';
+import { Beside } from '@/components/Beside';
 import { CardSlice } from '@/components/Card';
 import { Icon } from '@/components/Icon';
 import { Pill } from '@/components/Pill';
@@ -10,17 +11,13 @@ import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
 import type { Member } from '@/hooks/useMembers';
 import { useReplica } from '@/hooks/useReplica';
-import { space, useTextScale } from '@/theme';
+import { space } from '@/theme';
 
 import { MemberSheet } from './MemberSheet';
 import { useOpenTasks } from './openTasks';
 
-/** With less room than this, as with large text, the role drops under the name. */
-const NAME_WIDTH = 88;
-
 export function MemberRow({ member, first, last }: { member: Member; first: boolean; last: boolean }) {
   const { t } = useTranslation();
-  const textScale = useTextScale();
   const { user, membership } = member;
   const count = useOpenTasks(user.id).length;
   const name =
@@ -37,13 +34,10 @@ export function MemberRow({ member, first, last }: { member: Member; first: bool
         style={styles.row}
       >
         <Avatar user={user} />
-        <View style={styles.middle}>
-          <View style={[styles.words, { flexBasis: NAME_WIDTH * textScale }]}>
-            <Text variant="row">{name}</Text>
-            <Text variant="caption">{details.join(' · ')}</Text>
-          </View>
-          <Pill label={role} tone={membership.role === 'admin' ? 'warning' : 'neutral'} />
-        </View>
+        <Beside end={<Pill label={role} tone={membership.role === 'admin' ? 'warning' : 'neutral'} />}>
+          <Text variant="row">{name}</Text>
+          <Text variant="caption">{details.join(' · ')}</Text>
+        </Beside>
         <Icon name="more-horizontal" color="quiet" />
       </Touchable>
     </CardSlice>
@@ -59,6 +53,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1 },
 });

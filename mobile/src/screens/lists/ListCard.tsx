@@ -3,8 +3,9 @@ import { BOUGHT_BY_LIST, linesToBuy } from '@family-organizer/household/shopping
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { memo, useCallback, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Beside } from '@/components/Beside';
 import { Card } from '@/components/Card';
 import { IconDisc } from '@/components/IconDisc';
 import { Pill } from '@/components/Pill';
@@ -51,17 +52,16 @@ export const ListCard = memo(function ListCard({ list }: { list: ShoppingList })
         style={styles.card}
       >
         <IconDisc icon="shopping-bag" />
-        <View style={styles.beside}>
-          <View style={styles.words}>
-            <Text variant="row" numberOfLines={3}>
-              {list.name}
-            </Text>
-            <Text variant="caption" numberOfLines={2}>
-              {preview || t(allBought ? 'lists.nothingLeft' : 'lists.nothingYet')}
-            </Text>
-          </View>
-          <Pill label={status} tone={allBought ? 'good' : lines.length > 0 ? 'brand' : 'neutral'} />
-        </View>
+        <Beside
+          end={<Pill label={status} tone={allBought ? 'good' : lines.length > 0 ? 'brand' : 'neutral'} />}
+        >
+          <Text variant="row" numberOfLines={3}>
+            {list.name}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {preview || t(allBought ? 'lists.nothingLeft' : 'lists.nothingYet')}
+          </Text>
+        </Beside>
       </SwipeRow>
     </Card>
   );
@@ -69,7 +69,4 @@ export const ListCard = memo(function ListCard({ list }: { list: ShoppingList })
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: space.md, padding: space.lg },
-  // The count drops under the name where large text or a narrow screen leaves no room beside it.
-  beside: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
 });

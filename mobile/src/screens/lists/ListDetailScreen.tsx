@@ -10,7 +10,6 @@ import { Screen, ScrollBody } from '@/components/Screen';
 import { useReplica } from '@/hooks/useReplica';
 import { useRow } from '@/hooks/useRows';
 import type { ScreenProps } from '@/navigation/routes';
-import { SyncBadge } from '@/screens/sync/SyncBadge';
 
 import { Composer } from './composer/Composer';
 import { ItemList } from './detail/ItemList';
@@ -30,8 +29,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
     return (
       <Screen
         header={
-          <BackHeader title={list.name}>
-            <SyncBadge />
+          <BackHeader title={list.name} withBadge>
             <IconButton icon="more-vertical" label={t('lists.menu.open')} onPress={openMenu} />
           </BackHeader>
         }
@@ -44,13 +42,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
 
   const restore = () => replica.commit([updateRow('shoppingLists', listId, {})]);
   return (
-    <Screen
-      header={
-        <BackHeader title={list?.name ?? t('common.tabs.Lists')}>
-          <SyncBadge />
-        </BackHeader>
-      }
-    >
+    <Screen header={<BackHeader title={list?.name ?? t('common.tabs.Lists')} withBadge />}>
       <ScrollBody>
         {list ? (
           <View role="alert">

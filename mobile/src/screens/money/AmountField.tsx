@@ -22,7 +22,7 @@ export function AmountField({
       inputMode={notation.decimals > 0 ? 'decimal' : 'numeric'}
       autoComplete="off"
       trailing={
-        <Text variant="caption" maxFontSizeMultiplier={1.3} style={styles.currency}>
+        <Text variant="unit" style={styles.currency}>
           {notation.currency}
         </Text>
       }

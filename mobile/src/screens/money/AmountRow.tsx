@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { Beside } from '@/components/Beside';
 import { Text } from '@/components/Text';
 import { space } from '@/theme';
 
@@ -14,22 +15,14 @@ interface Props {
 /** A row's words and its amount. The amount moves under the words where both would not fit. */
 export function AmountRow({ title, amount, children }: Props) {
   return (
-    <View style={styles.line}>
-      <View style={styles.words}>
-        <Text variant="row" numberOfLines={3}>
-          {title}
-        </Text>
-        {children}
-      </View>
-      <Text variant="row">{amount}</Text>
-    </View>
+    <Beside end={<Text variant="row">{amount}</Text>}>
+      <Text variant="row" numberOfLines={3}>
+        {title}
+      </Text>
+      {children}
+    </Beside>
   );
 }
-
-const styles = StyleSheet.create({
-  line: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 110 },
-});
 
 export const rowLayout = StyleSheet.create({
   row: {

@@ -39,14 +39,14 @@ function LiveBadge() {
       : t('sync.badgeName', { state: label });
   return (
     <Touchable aria-label={name} onPress={openSyncSheet} style={styles.target}>
-      <Pill testID="sync-badge" label={label} {...LOOKS[state]} />
+      <Pill variant="badge" testID="sync-badge" label={label} {...LOOKS[state]} />
       {toReview > 0 && <View style={styles.dot} />}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  target: { minHeight: size.touch, maxWidth: '60%', justifyContent: 'center' },
+  target: { minHeight: size.touch, flexShrink: 1, justifyContent: 'center' },
   dot: {
     position: 'absolute',
     top: 5,

@@ -13,7 +13,7 @@ import { Touchable } from '@/components/Touchable';
 import { useRow } from '@/hooks/useRows';
 import { useShortName } from '@/hooks/useShortName';
 import { useToday } from '@/hooks/useToday';
-import { space } from '@/theme';
+import { size, space, textScale } from '@/theme';
 
 import type { RowActions } from './useRowActions';
 import { dueInWords, finishInWords, repeatInWords } from './words';
@@ -81,6 +81,7 @@ export const TaskRow = memo(function TaskRow({ taskId, first, last, actions }: P
       <Touchable
         // A recycled row would otherwise hand the focus, and the next key press, to another task.
         key={taskId}
+        id={`status-of-${taskId}`}
         aria-label={t('tasks.pill', { title, status })}
         disabled={gone}
         onPress={() => actions.advance(taskId)}
@@ -93,15 +94,24 @@ export const TaskRow = memo(function TaskRow({ taskId, first, last, actions }: P
 });
 
 const styles = StyleSheet.create({
-  row: { minHeight: ROW_HEIGHT, flexDirection: 'row' },
+  row: { minHeight: ROW_HEIGHT, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
   avatar: { justifyContent: 'center', paddingLeft: space.md, paddingRight: 10 },
-  words: { flex: 1, justifyContent: 'center', paddingVertical: space.sm },
-  // As wide as the longest status and as tall as the row, so that the next tap lands on it too.
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 96 * textScale,
+    justifyContent: 'center',
+    paddingVertical: space.sm,
+  },
+  // As wide as the longest status and as tall as the row, so that the next tap lands on it too. With large
+  // text it drops under the title.
   status: {
-    minWidth: 108,
-    maxWidth: '45%',
+    minWidth: 108 * textScale,
+    minHeight: size.touch,
+    marginLeft: 'auto',
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: space.md,
+    paddingVertical: space.sm,
   },
 });

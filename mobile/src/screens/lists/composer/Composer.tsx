@@ -18,7 +18,7 @@ import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useReplica } from '@/hooks/useReplica';
-import { space } from '@/theme';
+import { space, textScale } from '@/theme';
 
 import { carryOut } from '../actions';
 import type { ListView } from '../detail/listView';
@@ -153,6 +153,6 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
 const styles = StyleSheet.create({
   composer: { gap: space.xs, paddingTop: space.sm, paddingBottom: space.md },
   line: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, paddingHorizontal: space.lg },
-  quantity: { flex: 1, marginBottom: space.xs },
+  quantity: { flex: 1, minWidth: 64 * textScale, marginBottom: space.xs },
   note: { flex: 2, marginBottom: space.xs },
 });

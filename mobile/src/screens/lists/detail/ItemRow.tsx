@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { Beside } from '@/components/Beside';
 import { CardSlice } from '@/components/Card';
 import { CheckCircle } from '@/components/CheckCircle';
 import { IconButton } from '@/components/IconButton';
@@ -78,25 +79,22 @@ function TickableRow({ entry, view, leaving, warning, caption }: Props & Shown) 
   const face = (
     <>
       <CheckCircle checked={checked} />
-      <View style={styles.beside}>
-        <View style={styles.words}>
-          <Text variant="row" color={checked ? 'quiet' : 'title'} style={checked && styles.struck}>
-            {name}
+      <Beside end={amount !== undefined && <Pill label={amount} tone={checked ? 'neutral' : 'brand'} />}>
+        <Text variant="row" color={checked ? 'quiet' : 'title'} style={checked && styles.struck}>
+          {name}
+        </Text>
+        {note !== null && (
+          <Text variant="caption" numberOfLines={4}>
+            {note}
           </Text>
-          {note !== null && (
-            <Text variant="caption" numberOfLines={4}>
-              {note}
-            </Text>
-          )}
-          {warning !== undefined && (
-            <Text variant="pill" color="bad">
-              {warning}
-            </Text>
-          )}
-          {caption !== undefined && <Text variant="caption">{caption}</Text>}
-        </View>
-        {amount !== undefined && <Pill label={amount} tone={checked ? 'neutral' : 'brand'} />}
-      </View>
+        )}
+        {warning !== undefined && (
+          <Text variant="pill" color="bad">
+            {warning}
+          </Text>
+        )}
+        {caption !== undefined && <Text variant="caption">{caption}</Text>}
+      </Beside>
     </>
   );
 
@@ -144,8 +142,5 @@ const styles = StyleSheet.create({
     paddingVertical: space.sm,
   },
   withoutButton: { paddingRight: size.touch },
-  // A long amount drops under the name instead of squeezing it.
-  beside: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
-  words: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -9,6 +9,7 @@ import { openSheet, useCloseSheet } from '@/components/sheets/stack';
 import { Text } from '@/components/Text';
 import { useForm } from '@/hooks/useForm';
 import { useReplica } from '@/hooks/useReplica';
+import { space } from '@/theme';
 
 function AisleOrderSheet({ list }: { list: ShoppingList }) {
   const { t } = useTranslation();
@@ -61,5 +62,5 @@ export const openAisleOrderSheet = (list: ShoppingList) => void openSheet(<Aisle
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
-  name: { flex: 1 },
+  name: { flex: 1, paddingVertical: space.xs },
 });

@@ -11,7 +11,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { TextField } from '@/components/TextField';
-import { space } from '@/theme';
+import { space, textScale } from '@/theme';
 
 import { decimalSign } from '../words';
 
@@ -83,7 +83,7 @@ export function AmountFields({ value, onChange, onSubmit, onRemove }: Props) {
 }
 
 const styles = StyleSheet.create({
-  fields: { flexDirection: 'row', alignItems: 'flex-end', gap: space.xs },
-  field: { flex: 1 },
+  fields: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'flex-end', gap: space.xs },
+  field: { flexGrow: 1, flexBasis: 60 * textScale },
   button: { marginBottom: space.xs },
 });
