@@ -1,7 +1,7 @@
 import { createClient, type Client } from '@family-organizer/sync';
-import { addNetworkStateListener } from 'expo-network';
 import { AppState } from 'react-native';
 
+import { watchNetwork } from '@/platform/network';
 import { newId } from '@/platform/newId';
 import { storage } from '@/platform/storage';
 import { tabChannel } from '@/platform/tabChannel';
@@ -10,7 +10,7 @@ import { tabChannel } from '@/platform/tabChannel';
 export function startClient(): Client {
   const client = createClient({ storage, newId, tabs: tabChannel });
   AppState.addEventListener('change', (state) => client.setForeground(state !== 'background'));
-  addNetworkStateListener(() => client.networkChanged());
+  watchNetwork(() => client.networkChanged());
   void client.start();
   return client;
 }

@@ -1,0 +1,3 @@
+export function watchNetwork(onChange: () => void) {
+  for (const event of ['online', 'offline']) addEventListener(event, () => onChange());
+}
