@@ -1,8 +1,9 @@
 import type { ReactNode, Ref } from 'react';
-import { ScrollView, View, type ScrollViewProps } from 'react-native';
+import { View, type ScrollView, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AboveKeyboard } from '@/platform/AboveKeyboard';
+import { FormScroller } from '@/platform/FormScroller';
 import { size, space, themedStyles } from '@/theme';
 
 interface Props {
@@ -44,7 +45,7 @@ export function ScrollBody({ contentContainerStyle, ...props }: ScrollViewProps 
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
-    <ScrollView
+    <FormScroller
       keyboardShouldPersistTaps="handled"
       {...props}
       contentContainerStyle={[styles.body, { paddingBottom: space.lg + bottom }, contentContainerStyle]}
