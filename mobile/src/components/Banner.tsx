@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useSpoken } from '@/hooks/useSpoken';
 import { radius, space, themedStyles } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
@@ -8,6 +9,7 @@ import { Text } from './Text';
 
 export function Banner({ icon, text, children }: { icon: IconName; text: string; children?: ReactNode }) {
   const styles = useStyles();
+  useSpoken(text);
   return (
     <View style={styles.banner}>
       <Icon name={icon} color="warning" />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
+import { useSpoken } from '@/hooks/useSpoken';
 import { font, radius, size, space, textSize, themedStyles } from '@/theme';
 
 import { useRevealed } from './revealError';
@@ -27,6 +28,7 @@ export function FieldFrame({ label, error, hint, style, children }: FieldProps &
 }
 
 export function ErrorText({ message }: { message?: string }) {
+  useSpoken(message);
   if (message === undefined) return null;
   return (
     <Text variant="label" color="bad" role="alert" aria-live="polite">

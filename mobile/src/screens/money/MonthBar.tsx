@@ -1,6 +1,6 @@
 import { addMonths, monthOf } from '@family-organizer/household';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
@@ -18,7 +18,10 @@ interface Props {
 export function MonthBar({ month, onChange }: Props) {
   const { t } = useTranslation();
   const present = monthOf(useToday());
-  const show = (next: string) => onChange(next === present ? undefined : next);
+  function show(next: string) {
+    onChange(next === present ? undefined : next);
+    AccessibilityInfo.announceForAccessibility(formatMonth(next));
+  }
   return (
     <View style={styles.bar}>
       <IconButton
