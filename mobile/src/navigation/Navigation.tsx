@@ -2,6 +2,7 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Screen } from '@/components/Screen';
 import { SheetHost } from '@/components/sheets/SheetHost';
 import { ToastHost } from '@/components/toasts';
 import { useInvitationLinks } from '@/screens/auth/useInvitationLinks';
@@ -24,6 +25,8 @@ export function Navigation() {
     <NavigationContainer
       ref={navigationRef}
       linking={linking}
+      // The splash screen has gone by the time a phone has told which link opened the app.
+      fallback={<Screen>{null}</Screen>}
       theme={theme}
       documentTitle={{ formatter: () => t('common.appName') }}
     >

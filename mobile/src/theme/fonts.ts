@@ -3,6 +3,7 @@ import { Nunito_600SemiBold } from '@expo-google-fonts/nunito/600SemiBold';
 import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
 import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
 import { Nunito_900Black } from '@expo-google-fonts/nunito/900Black';
+import Feather from '@expo/vector-icons/Feather';
 import { useFonts } from 'expo-font';
 import type { TextStyle } from 'react-native';
 
@@ -12,6 +13,8 @@ const FILES = {
   Nunito700: Nunito_700Bold,
   Nunito800: Nunito_800ExtraBold,
   Nunito900: Nunito_900Black,
+  // Left to load by itself, each icon starts with no width and moves its row when it arrives.
+  ...Feather.font,
 };
 
 export type FontWeight = 400 | 600 | 700 | 800 | 900;
