@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useForm } from '@/hooks/useForm';
+import { useForm, type FormStatus } from '@/hooks/useForm';
 
 import { Button, type ButtonKind } from '../Button';
 import { ErrorText } from '../FieldFrame';
@@ -23,9 +23,21 @@ interface Props {
   children?: ReactNode;
 }
 
-/** Confirms something that needs the server. It stays open until the answer, and shows a refusal in place. */
-export function CallSheet({ title, message, label, kind = 'danger', call, done, children }: Props) {
+type ButtonsProps = Pick<Props, 'label' | 'kind'> & { form: FormStatus; onPress(): void };
+
+export function CallButtons({ form, label, kind = 'danger', onPress }: ButtonsProps) {
   const { t } = useTranslation();
+  return (
+    <>
+      <ErrorText message={form.error} />
+      <Button kind={kind} label={label} busy={form.busy} onPress={onPress} />
+      <Button kind="secondary" label={t('common.cancel')} onPress={useCloseSheet()} />
+    </>
+  );
+}
+
+/** Confirms something that needs the server. It stays open until the answer, and shows a refusal in place. */
+export function CallSheet({ title, message, label, kind, call, done, children }: Props) {
   const close = useCloseSheet();
   const form = useForm({});
 
@@ -37,16 +49,7 @@ export function CallSheet({ title, message, label, kind = 'danger', call, done, 
     });
 
   return (
-    <Sheet
-      title={title}
-      footer={
-        <>
-          <ErrorText message={form.error} />
-          <Button kind={kind} label={label} busy={form.busy} onPress={run} />
-          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
-        </>
-      }
-    >
+    <Sheet title={title} footer={<CallButtons form={form} label={label} kind={kind} onPress={run} />}>
       <Text>{message}</Text>
       {children}
     </Sheet>

@@ -2,10 +2,8 @@ import { deleteAccountBody } from '@family-organizer/household';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
-import { ErrorText } from '@/components/FieldFrame';
+import { CallButtons } from '@/components/sheets/CallSheet';
 import { Sheet } from '@/components/sheets/Sheet';
-import { useCloseSheet } from '@/components/sheets/stack';
 import { Text } from '@/components/Text';
 import { useClient, useClientState } from '@/hooks/useClient';
 import { useForm } from '@/hooks/useForm';
@@ -43,7 +41,6 @@ function Deletion({
 }: Props & { prepare?(): Promise<boolean>; children?: ReactNode }) {
   const { t } = useTranslation();
   const { account } = useClient();
-  const close = useCloseSheet();
   const form = useForm({ password: '' });
 
   function remove() {
@@ -56,13 +53,7 @@ function Deletion({
   return (
     <Sheet
       title={t('account.delete.title')}
-      footer={
-        <>
-          <ErrorText message={form.error} />
-          <Button kind="danger" label={t('account.delete.confirm')} busy={form.busy} onPress={remove} />
-          <Button kind="secondary" label={t('common.cancel')} onPress={close} />
-        </>
-      }
+      footer={<CallButtons form={form} label={t('account.delete.confirm')} onPress={remove} />}
     >
       <Text>{t('account.delete.message')}</Text>
       {children}

@@ -78,7 +78,7 @@ function BillForm({ title, bill, viewed, notation }: Props) {
     });
     const edits = fields && editsFor(fields);
     if (!edits) return;
-    if (edits.length > 0) replica.commit(edits);
+    replica.commit(edits);
     leave();
     if (occursIn(fields, viewed)) return;
     const [month] = monthSpan(fields);

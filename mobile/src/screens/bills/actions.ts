@@ -1,5 +1,5 @@
-import { deleteRow, updateRow, type Bill } from '@family-organizer/household';
-import { monthToEndIn, togglePaid, type Occurrence } from '@family-organizer/household/money';
+import { deleteRow, type Bill } from '@family-organizer/household';
+import { endBill, monthToEndIn, togglePaid, type Occurrence } from '@family-organizer/household/money';
 import type { Replica } from '@family-organizer/sync';
 import { t } from 'i18next';
 
@@ -30,12 +30,8 @@ export async function deleteBill(replica: Replica, bill: Bill, viewed: string): 
       { answer: 'delete', label: t('common.delete'), kind: 'danger' },
     ],
   });
-  if (answer === 'end') {
-    // The schedule that was asked about, whole: another member may have moved its start meanwhile.
-    const { kind, dueDate, dueDay, startMonth } = bill;
-    const ended = updateRow('bills', id, { kind, dueDate, dueDay, startMonth, endMonth });
-    showUndo(t('bills.ended', { name, month }), replica.commit([ended]));
-  }
+  if (answer === 'end' && endMonth)
+    showUndo(t('bills.ended', { name, month }), replica.commit([endBill(bill, endMonth)]));
   if (answer === 'delete') showUndo(t('bills.deleted', { name }), replica.commit([deleteRow('bills', id)]));
   return answer !== undefined;
 }

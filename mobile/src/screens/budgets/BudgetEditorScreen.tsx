@@ -1,9 +1,9 @@
 import {
   budgetCategoryFields,
   changedFields,
+  changeRow,
   createRow,
   deleteRow,
-  updateRow,
   type BudgetCategory,
 } from '@family-organizer/household';
 import { categoryDraft, readCategoryDraft, type Notation } from '@family-organizer/household/money';
@@ -63,8 +63,7 @@ function BudgetForm({ title, category, viewed, notation }: Props) {
     const changes = changedFields(readCategoryDraft(form.opened, notation).fields, fields);
     // A deleted category never comes back, so its draft is saved as a new one.
     if (!budget) replica.commit([createRow('budgetCategories', newId, fields)]);
-    else if (Object.keys(changes).length > 0)
-      replica.commit([updateRow('budgetCategories', budget.category.id, changes)]);
+    else replica.commit(changeRow('budgetCategories', budget.category.id, changes));
     leave();
   }
 

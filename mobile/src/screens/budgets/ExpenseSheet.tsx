@@ -1,10 +1,10 @@
 import {
   changedFields,
+  changeRow,
   createRow,
   deleteRow,
   expenseFields,
   monthOf,
-  updateRow,
   type Expense,
 } from '@family-organizer/household';
 import {
@@ -59,7 +59,7 @@ export function ExpenseSheet({ categoryId, viewed, notation, expense }: Props) {
     if (!fields) return;
     const changes = changedFields(readExpenseDraft(form.opened, notation).fields, fields);
     if (!expense) replica.commit([createRow('expenses', newId, fields)]);
-    else if (Object.keys(changes).length > 0) replica.commit([updateRow('expenses', expense.id, changes)]);
+    else replica.commit(changeRow('expenses', expense.id, changes));
     close();
     const month = monthOf(fields.date);
     if (month !== viewed) showToast(t('money.savedIn', { month: formatMonth(month) }));
