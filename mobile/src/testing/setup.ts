@@ -1,7 +1,23 @@
 import { Platform } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
+import { NOW } from './now';
+
 setUpTests();
+// Rows settle, toasts leave and bills fall due by the clock, which must not follow the machine's speed or date.
+beforeEach(() => {
+  jest.useFakeTimers({ now: NOW, doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'] });
+});
+afterEach(() => jest.clearAllTimers());
+
+// A warning, such as one of an update outside `act`, fails the test that caused it.
+const complaints = (['error', 'warn'] as const).map((level) => jest.spyOn(console, level));
+afterEach(() => {
+  const calls = complaints.flatMap((spy) => spy.mock.calls);
+  for (const spy of complaints) spy.mockClear();
+  expect(calls).toEqual([]);
+});
+
 // Animations end at once, and not later on a timer outside any `act`.
 Object.defineProperty(Platform, 'isDisableAnimations', { value: true });
 
@@ -12,10 +28,15 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
-jest.mock('expo-crypto', () => ({
-  ...jest.requireActual('expo-crypto'),
-  getRandomValues: (bytes) => jest.requireActual('node:crypto').getRandomValues(bytes),
-}));
+jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
+jest.mock('expo-crypto', () => {
+  const crypto = jest.requireActual('node:crypto');
+  return {
+    ...jest.requireActual('expo-crypto'),
+    getRandomValues: (bytes) => crypto.getRandomValues(bytes),
+    digestStringAsync: async (algorithm, text) => crypto.createHash(algorithm).update(text).digest('hex'),
+  };
+});
 jest.mock('expo-font', () => ({
   ...jest.requireActual('expo-font'),
   useFonts: () => [true, null],
@@ -24,6 +45,9 @@ jest.mock('expo-font', () => ({
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `familyorganizer:/${path}`,
+  getLinkingURL: jest.fn(() => null),
+  addEventListener: jest.fn(() => ({ remove() {} })),
+  clearInitialURL: jest.fn(),
 }));
 
 // Jest lays nothing out, so FlashList is told that it has a phone's screen to fill.

@@ -43,6 +43,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
   return (
     <SheetLayer open={open} onDismiss={dismiss} behind={children}>
       <AboveKeyboard
+        testID="sheets"
         style={[styles.stage, { paddingTop: insets.top + space.xxl }]}
         bottomInset={insets.bottom}
       >

@@ -2,11 +2,11 @@ import { createHash } from 'node:crypto';
 
 import { appLink, webLink } from '@family-organizer/household/invitations';
 import { adapterFor, PASSWORD, startFamily, TestPhone } from '@family-organizer/sync/testing';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { signInAsync } from 'expo-apple-authentication';
 import { Platform } from 'react-native';
 
-import { fill, press, renderApp, renderClient } from '@/testing/renderApp';
+import { fill, fire, press, renderApp, renderClient, see } from '@/testing/renderApp';
 
 import { forgetInvitation, receiveLink } from './pendingInvitation';
 
@@ -15,18 +15,9 @@ jest.mock('expo-apple-authentication', () => ({
   AppleAuthenticationButton: jest.requireActual('react-native').Pressable,
   signInAsync: jest.fn(),
 }));
-jest.mock('expo-crypto', () => {
-  const crypto = jest.requireActual('node:crypto');
-  return {
-    ...jest.requireActual('expo-crypto'),
-    getRandomValues: (bytes) => crypto.getRandomValues(bytes),
-    digestStringAsync: async (algorithm, text) => crypto.createHash(algorithm).update(text).digest('hex'),
-  };
-});
 
 const HOME = 'http://192.168.1.20:3000';
 const stateOf = (phone) => phone.client.state.getState();
-const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 afterEach(() => act(async () => forgetInvitation()));
 
@@ -137,10 +128,10 @@ describe('Apple', () => {
   async function showSignIn(info) {
     const opened = await openNewPhone(info);
     await fill('Server address', HOME);
-    await act(async () => fireEvent(screen.getByLabelText('Server address'), 'blur'));
+    await fire(screen.getByLabelText('Server address'), 'blur');
     return opened;
   }
-  const pressApple = () => act(async () => fireEvent.press(screen.getByTestId('apple-button')));
+  const pressApple = () => fire(screen.getByTestId('apple-button'), 'press');
 
   it.each([true, false])(
     'is offered on iOS alone, and only if the server has it (%s)',

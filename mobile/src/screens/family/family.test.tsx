@@ -5,15 +5,13 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { fill, press, renderApp } from '@/testing/renderApp';
+import { fill, press, renderApp, see } from '@/testing/renderApp';
 
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const DAY = 24 * 60 * 60 * 1000;
 const phaseOf = (phone) => phone.client.state.getState().phase;
 const familyOf = ({ replica }) => replica.rows.get('families', replica.familyId);
-const see = async (text) => expect(await screen.findByText(text)).toBeOnTheScreen();
 
 async function openFamilyTab(options) {
   const app = await renderApp(options);

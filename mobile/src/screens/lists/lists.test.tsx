@@ -1,15 +1,10 @@
 import { deleteRow, updateRow } from '@family-organizer/household';
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { FlashList } from '@shopify/flash-list';
 import { Keyboard } from 'react-native';
 
-import { fill, press, renderApp } from '@/testing/renderApp';
-
-jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
-
-// Rows settle and toasts leave by the clock, which must not depend on how busy the machine is.
-jest.useFakeTimers();
+import { fill, fire, press, renderApp } from '@/testing/renderApp';
 
 const mockDrawn = [];
 jest.mock('@/components/SwipeRow', () => {
@@ -27,11 +22,11 @@ const names = () =>
   screen.queryAllByRole('checkbox').map(({ props }) => props['aria-label'] ?? props.accessibilityLabel);
 const field = () => screen.getByLabelText('Add an item');
 const gesture = (element, actionName) =>
-  act(async () => fireEvent(element, 'accessibilityAction', { nativeEvent: { actionName } }));
+  fire(element, 'accessibilityAction', { nativeEvent: { actionName } });
 
 async function type(text) {
   await fill('Add an item', text);
-  await act(async () => fireEvent(field(), 'submitEditing'));
+  await fire(field(), 'submitEditing');
 }
 
 async function openMarket(items, more) {

@@ -1,9 +1,10 @@
 import { addDays, addMonths, dayOf, deleteRow, monthOf, updateRow } from '@family-organizer/household';
 import { screen } from '@testing-library/react-native';
 
+import { NOW } from '@/testing/now';
 import { fill, press, renderApp } from '@/testing/renderApp';
 
-const today = dayOf(new Date());
+const today = dayOf(NOW);
 const month = monthOf(today);
 const rent = { name: 'Rent', amountMinor: 10_000, kind: 'monthly', dueDay: 31, startMonth: month };
 const oneOff = (name, dueDate) => ({

@@ -1,8 +1,9 @@
 import { addDays, dayOf, deleteRow, updateRow } from '@family-organizer/household';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { fill, press, renderApp } from '@/testing/renderApp';
+import { NOW } from '@/testing/now';
+import { fill, fire, press, renderApp } from '@/testing/renderApp';
 
 const mockOpenDialog = jest.fn();
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -12,16 +13,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 }));
 
 const DAILY = { every: 1, unit: 'day', from: 'due' };
-let today;
-
-beforeEach(() => {
-  jest.useFakeTimers({
-    now: new Date(2027, 0, 6, 12),
-    doNotFake: ['setImmediate', 'nextTick', 'queueMicrotask'],
-  });
-  today = dayOf(new Date());
-});
-afterEach(() => jest.useRealTimers());
+const today = dayOf(NOW);
 
 const pills = () =>
   screen
@@ -127,9 +119,7 @@ it("makes a task with the phone's pickers, once it has a title", async () => {
 
   await fill('Title', ' Bins ');
   if (Platform.OS === 'ios') await press('Assignee');
-  await act(async () =>
-    fireEvent(screen.UNSAFE_getAllByProps({ prompt: 'Assignee' })[0], 'valueChange', ben.user.id),
-  );
+  await fire(screen.UNSAFE_getAllByProps({ prompt: 'Assignee' })[0], 'valueChange', ben.user.id);
   await press('Save');
   expect(tasksOn(ana)).toMatchObject([{ title: 'Bins', dueDate: '2027-02-28', assigneeId: ben.user.id }]);
 });
@@ -137,7 +127,7 @@ it("makes a task with the phone's pickers, once it has a title", async () => {
 it('keeps a draft when another member deletes the task, and saving brings it back', async () => {
   let id;
   const { ben, sync } = await openTasks(({ add }) => (id = add('tasks', { title: 'Garage' })));
-  await act(async () => fireEvent.press(screen.getByText('Garage')));
+  await fire(screen.getByText('Garage'), 'press');
   await fill('Title', 'Clear the garage');
   await sync(() => ben.replica.commit([deleteRow('tasks', id)]));
   await press('Save');

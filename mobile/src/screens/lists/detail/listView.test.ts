@@ -3,11 +3,8 @@ import { startFamily } from '@family-organizer/sync/testing';
 
 import { createListView, LEAVE_MS, SETTLE_MS } from './listView';
 
-afterEach(() => jest.useRealTimers());
-
 async function openList(...names) {
   const [{ replica }] = (await startFamily()).phones;
-  jest.useFakeTimers();
   const listId = replica.actor().newId();
   const add = (name) => replica.commit([createRow('listItems', replica.actor().newId(), { listId, name })]);
   replica.commit([createRow('shoppingLists', listId, { name: 'Market' })]);
