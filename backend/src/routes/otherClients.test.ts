@@ -56,7 +56,9 @@ onEachDatabase((world) => {
     for (const earlier of ['2030-03-10', '2030-03-10T11:59Z', '2030-03-10T13:59:00.123456+02:00']) {
       expect(await tasksSince(earlier), earlier).toHaveLength(1);
     }
-    expect(await tasksSince('2030-03-10T14:01:00+02:00')).toEqual([]);
+    for (const later of ['2030-03-10T14:01:00+0200', '2030-03-10T07:01:00-0500']) {
+      expect(await tasksSince(later), later).toEqual([]);
+    }
     await expect(tasksSince('2030-03-10T11:59:00')).rejects.toThrow('time zone');
   });
 

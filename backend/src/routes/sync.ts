@@ -18,8 +18,16 @@ const isoTime = z.union(
   [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 }), z.iso.date()],
   'expected an ISO date, or a time with its time zone',
 );
-/** In a query, the plus of an offset that was not escaped arrives as a space. */
-const since = unlessBlank(z.preprocess((value) => String(value).replace(' ', '+'), isoTime));
+/** In a query, the plus of an offset that was not escaped arrives as a space. Its colon is optional. */
+const since = unlessBlank(
+  z.preprocess(
+    (value) =>
+      String(value)
+        .replace(/[ +](\d\d):?(\d\d)$/, '+$1:$2')
+        .replace(/-(\d\d)(\d\d)$/, '-$1:$2'),
+    isoTime,
+  ),
+);
 
 export function syncRoutes(route: AddRoute, context: Context): void {
   route('POST /sync/push', {
