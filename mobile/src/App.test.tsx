@@ -12,6 +12,7 @@ import {
   Share,
 } from 'react-native';
 
+import { showNotice } from '@/components/toasts';
 import { fill, fire, press, renderApp, see } from '@/testing/renderApp';
 
 const backListeners = new Set();
@@ -70,6 +71,10 @@ describe('a sheet', () => {
     await press('New list');
     expect(dismiss).toHaveBeenCalledTimes(1);
     expect(screen.queryByRole('tab', { name: 'Lists' })).toBeNull();
+    expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenLastCalledWith(
+      expect.objectContaining({ props: expect.objectContaining({ children: 'New list' }) }),
+      'focus',
+    );
     await fire(screen.getByLabelText('List name'), 'submitEditing');
     expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Fill this in');
   });
@@ -92,6 +97,12 @@ describe('a sheet', () => {
     await press('Share as text');
     expect(share).toHaveBeenCalledWith({ message: '- Milk 🥛' });
   });
+});
+
+it('shows a notice that came while the splash screen was up', async () => {
+  showNotice('Storage is full');
+  await renderApp();
+  await see('Storage is full');
 });
 
 describe('a link to another server', () => {

@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
 import { font, LARGEST_TEXT_SCALE, textSize, themedStyles, type ColorName, type FontWeight } from '@/theme';
@@ -44,6 +45,7 @@ const useInks = themedStyles(
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
+  ref?: Ref<NativeText>;
 }
 
 export function Text({ variant = 'body', color, style, ...props }: Props) {

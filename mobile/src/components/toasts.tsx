@@ -45,7 +45,7 @@ export function showToast(text: string, action?: Message['action'], visibilityTi
   Toast.show({ ...toast, position });
 }
 
-/** A toast over a sheet would go with it, and take its Undo along. */
+/** A toast over a sheet would go with it, Undo and all. One from before the first screen had nowhere to show. */
 export function carryToastOver() {
   if (showing) Toast.show(showing);
 }

@@ -13,3 +13,6 @@ export function focusWithin(view: View | null) {
   const element = view as HTMLElement | null;
   if (!element?.contains(document.activeElement)) element?.focus({ preventScroll: true });
 }
+
+/** In a browser, a screen reader follows the keyboard's focus. */
+export function readFrom() {}

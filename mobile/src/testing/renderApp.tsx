@@ -4,8 +4,14 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import { App } from '@/App';
 import { closeAllSheets } from '@/components/sheets/stack';
+import { hideToast } from '@/components/toasts';
 
-afterEach(() => act(async () => closeAllSheets()));
+afterEach(() =>
+  act(async () => {
+    closeAllSheets();
+    hideToast();
+  }),
+);
 
 /** Shows the whole app on a client, in whatever phase it is. */
 export async function renderClient(client) {

@@ -1,14 +1,16 @@
-import { useEffect, useImperativeHandle, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View, type Text as NativeText } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { readFrom } from '@/platform/focus';
+import { FormScroller } from '@/platform/FormScroller';
 import { radius, space, themedStyles } from '@/theme';
 
 import { IconButton } from '../IconButton';
 import { Text } from '../Text';
-import { titleIdOf, useOpenSheet } from './stack';
+import { titleIdOf, useOpenSheet, useSheetStack } from './stack';
 
 const RISE = 32;
 
@@ -33,6 +35,12 @@ export function Sheet({ title, footer, flush, mayDismiss, children }: SheetProps
   };
   useImperativeHandle(sheet.dismiss, () => dismiss);
 
+  const heading = useRef<NativeText>(null);
+  const onTop = useSheetStack((stack) => stack.at(-1) === sheet);
+  useEffect(() => {
+    if (onTop && heading.current) readFrom(heading.current);
+  }, [onTop]);
+
   const drop = useSharedValue(RISE);
   useEffect(() => drop.set(withTiming(0, { duration: 160 })), [drop]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -41,6 +49,7 @@ export function Sheet({ title, footer, flush, mayDismiss, children }: SheetProps
     <Animated.View style={[styles.panel, { paddingBottom: bottom + space.lg }, rising]}>
       <View style={styles.header}>
         <Text
+          ref={heading}
           id={titleIdOf(sheet)}
           variant="sheetTitle"
           role="heading"
@@ -52,13 +61,13 @@ export function Sheet({ title, footer, flush, mayDismiss, children }: SheetProps
         </Text>
         <IconButton icon="x" color="quiet" label={t('common.close')} onPress={dismiss} />
       </View>
-      <ScrollView
+      <FormScroller
         keyboardShouldPersistTaps="handled"
         style={styles.scroller}
         contentContainerStyle={flush ? styles.flush : styles.body}
       >
         {children}
-      </ScrollView>
+      </FormScroller>
       {footer && <View style={styles.footer}>{footer}</View>}
     </Animated.View>
   );

@@ -38,7 +38,9 @@ export function SheetHost({ children }: { children: ReactNode }) {
   const stack = useSheetStack();
   const top = stack.at(-1);
   const open = top !== undefined;
-  useEffect(() => (open ? carryToastOver : undefined), [open]);
+  useEffect(() => {
+    if (!open) carryToastOver();
+  }, [open]);
   const dismiss = () => top?.dismiss.current();
   return (
     <SheetLayer open={open} onDismiss={dismiss} behind={children}>
