@@ -33,12 +33,14 @@ export function Placard({ icon, title, hint, action }: Props) {
   );
 }
 
+export function Fetching() {
+  const { t } = useTranslation();
+  return <Placard icon="download-cloud" title={t('sync.fetching')} hint={t('sync.fetchingHint')} />;
+}
+
 /** Says that there is nothing here only once the family's data has arrived. */
 export function EmptyState(props: Props) {
-  const { t } = useTranslation();
-  const complete = useSyncStatus((status) => status.complete);
-  if (complete) return <Placard {...props} />;
-  return <Placard icon="download-cloud" title={t('sync.fetching')} hint={t('sync.fetchingHint')} />;
+  return useSyncStatus((status) => status.complete) ? <Placard {...props} /> : <Fetching />;
 }
 
 const styles = StyleSheet.create({

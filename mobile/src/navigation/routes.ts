@@ -1,11 +1,18 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
-import { createNavigationContainerRef, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  type CompositeScreenProps,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export type TabRoutes = Record<'Lists' | 'Tasks' | 'Family', undefined> &
   Record<'Bills' | 'Budgets', { month?: string } | undefined>;
 
-export type TabProps<Name extends keyof TabRoutes> = BottomTabScreenProps<TabRoutes, Name>;
+export type TabProps<Name extends keyof TabRoutes> = CompositeScreenProps<
+  BottomTabScreenProps<TabRoutes, Name>,
+  ScreenProps<'Home'>
+>;
 
 export type StackRoutes = {
   SignIn: undefined;

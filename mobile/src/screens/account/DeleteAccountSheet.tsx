@@ -9,8 +9,9 @@ import { useClient, useClientState } from '@/hooks/useClient';
 import { useForm } from '@/hooks/useForm';
 import { PasswordField } from '@/screens/auth/fields';
 import { HandOverSheet } from '@/screens/family/HandOverSheet';
-import { ExportFirstButton } from '@/screens/family/LeaveSheet';
 import { useDeparture } from '@/screens/family/useDeparture';
+
+import { ExportFirstButton } from './ExportSheet';
 
 interface Props {
   hasPassword: boolean;

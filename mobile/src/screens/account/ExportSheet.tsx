@@ -15,6 +15,13 @@ export const loadExporter = () => import('@family-organizer/household/export');
 
 export const openExportSheet = () => void openSheet(<ExportSheet />);
 
+export function ExportFirstButton() {
+  const { t } = useTranslation();
+  return (
+    <Button kind="secondary" icon="download" label={t('account.export.first')} onPress={openExportSheet} />
+  );
+}
+
 function ExportSheet() {
   const { t } = useTranslation();
   const replica = useReplica();

@@ -8,7 +8,7 @@ import { Fab } from '@/components/Fab';
 import { TabHeader } from '@/components/headers';
 import { Screen } from '@/components/Screen';
 import { SectionHeader } from '@/components/SectionHeader';
-import { navigationRef, type TabProps } from '@/navigation/routes';
+import type { TabProps } from '@/navigation/routes';
 import { MonthBar } from '@/screens/money/MonthBar';
 import { MonthBody } from '@/screens/money/MonthBody';
 import { useNotation } from '@/screens/money/useNotation';
@@ -25,7 +25,7 @@ export function BillsScreen({ route, navigation }: TabProps<'Bills'>) {
   const month = useViewedMonth(route.params?.month);
   const occurrences = useOccurrences(month);
   const show = (next?: string) => navigation.setParams({ month: next });
-  const add = () => navigationRef.navigate('BillEditor', { month });
+  const add = () => navigation.navigate('BillEditor', { month });
   return (
     <Screen header={<TabHeader title={t('common.tabs.Bills')} />}>
       <MonthBar month={month} onChange={show} />

@@ -1,4 +1,5 @@
 import { formatAmount, type Notation, type Occurrence } from '@family-organizer/household/money';
+import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
@@ -11,7 +12,6 @@ import { useReplica } from '@/hooks/useReplica';
 import { useShortName } from '@/hooks/useShortName';
 import { useToday } from '@/hooks/useToday';
 import { formatDay, momentInWords } from '@/i18n/formats';
-import { navigationRef } from '@/navigation/routes';
 import { AmountRow, rowLayout } from '@/screens/money/AmountRow';
 
 import { deleteBill, toggleOccurrence } from './actions';
@@ -24,6 +24,7 @@ interface Props {
 function Row({ occurrence, notation }: Props) {
   const { t } = useTranslation();
   const replica = useReplica();
+  const navigation = useNavigation();
   const today = useToday();
   const { bill, month, status, payments } = occurrence;
   const [payment] = payments;
@@ -32,12 +33,12 @@ function Row({ occurrence, notation }: Props) {
   const amount = formatAmount(occurrence.amountMinor, notation);
   const caption = payment
     ? t('bills.paidBy', {
-        name: payer ?? t('common.someone'),
+        name: payer,
         when: momentInWords(payment.paidAt, today),
       })
     : t(`bills.dueOn.${bill.kind}`, { day: formatDay(occurrence.dueDate, today) });
   const spoken = [bill.name, amount, status === 'overdue' && t('bills.groups.overdue'), caption, bill.note];
-  const edit = () => navigationRef.navigate('BillEditor', { billId: bill.id, month });
+  const edit = () => navigation.navigate('BillEditor', { billId: bill.id, month });
 
   return (
     <SwipeRow

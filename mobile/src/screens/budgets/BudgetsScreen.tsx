@@ -6,7 +6,7 @@ import { Fab } from '@/components/Fab';
 import { TabHeader } from '@/components/headers';
 import { Screen } from '@/components/Screen';
 import { Touchable } from '@/components/Touchable';
-import { navigationRef, type TabProps } from '@/navigation/routes';
+import type { TabProps } from '@/navigation/routes';
 import { MonthBar } from '@/screens/money/MonthBar';
 import { MonthBody } from '@/screens/money/MonthBody';
 import { useNotation } from '@/screens/money/useNotation';
@@ -22,7 +22,7 @@ export function BudgetsScreen({ route, navigation }: TabProps<'Budgets'>) {
   const notation = useNotation();
   const month = useViewedMonth(route.params?.month);
   const budgets = useBudgets(month);
-  const add = () => navigationRef.navigate('BudgetEditor', { month });
+  const add = () => navigation.navigate('BudgetEditor', { month });
   return (
     <Screen header={<TabHeader title={t('common.tabs.Budgets')} />}>
       <MonthBar month={month} onChange={(next) => navigation.setParams({ month: next })} />
@@ -34,9 +34,7 @@ export function BudgetsScreen({ route, navigation }: TabProps<'Budgets'>) {
               <Touchable
                 key={budget.category.id}
                 aria-label={describeBudget(budget, notation)}
-                onPress={() =>
-                  navigationRef.navigate('BudgetEditor', { categoryId: budget.category.id, month })
-                }
+                onPress={() => navigation.navigate('BudgetEditor', { categoryId: budget.category.id, month })}
               >
                 <BudgetCard title={budget.category.name} budget={budget} notation={notation} />
               </Touchable>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/Button';
-import { Placard } from '@/components/EmptyState';
+import { Fetching } from '@/components/EmptyState';
 import { TabHeader } from '@/components/headers';
 import { MenuCard } from '@/components/MenuCard';
 import { Screen, ScrollBody } from '@/components/Screen';
@@ -49,7 +49,7 @@ export function FamilyScreen() {
             <Members />
           </View>
         ) : (
-          <Placard icon="download-cloud" title={t('sync.fetching')} hint={t('sync.fetchingHint')} />
+          <Fetching />
         )}
         <MenuCard
           entries={[

@@ -1,21 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/Button';
 import { CallSheet } from '@/components/sheets/CallSheet';
 import { useClient } from '@/hooks/useClient';
 import { useReplica } from '@/hooks/useReplica';
-import { openExportSheet } from '@/screens/account/ExportSheet';
+import { ExportFirstButton } from '@/screens/account/ExportSheet';
 
 import { HandOverSheet } from './HandOverSheet';
 import { tasksLeftBehind, useOpenTasks } from './openTasks';
 import { useDeparture } from './useDeparture';
-
-export function ExportFirstButton() {
-  const { t } = useTranslation();
-  return (
-    <Button kind="secondary" icon="download" label={t('account.export.first')} onPress={openExportSheet} />
-  );
-}
 
 /** It follows the family as it changes, so once the last admin has named another it turns into the plain question. */
 export function LeaveSheet() {

@@ -9,13 +9,13 @@ import { IconButton } from '@/components/IconButton';
 import { Screen, ScrollBody } from '@/components/Screen';
 import { useReplica } from '@/hooks/useReplica';
 import { useRow } from '@/hooks/useRows';
+import { shortNameOf } from '@/i18n/names';
 import type { ScreenProps } from '@/navigation/routes';
 
 import { Composer } from './composer/Composer';
 import { ItemList } from './detail/ItemList';
 import { createListView } from './detail/listView';
 import { openListMenu } from './sheets/listMenu';
-import { nameOfMember } from './words';
 
 export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'>) {
   const { t } = useTranslation();
@@ -48,7 +48,7 @@ export function ListDetailScreen({ route, navigation }: ScreenProps<'ListDetail'
           <View role="alert">
             <Placard
               icon="trash-2"
-              title={t('lists.deleted.title', { name: nameOfMember(replica.rows, list.updatedBy) })}
+              title={t('lists.deleted.title', { name: shortNameOf(replica.rows, list.updatedBy) })}
               hint={t('lists.deleted.hint')}
               action={{ label: t('lists.deleted.restore'), onPress: restore }}
             />

@@ -9,8 +9,8 @@ import {
 import type { ShownRows } from '@family-organizer/sync';
 import { t } from 'i18next';
 
-import { shortNameOf } from '@/hooks/useShortName';
 import { deviceLocale, momentInWords } from '@/i18n/formats';
+import { shortNameOf } from '@/i18n/names';
 
 // No grouping, because "1,000" would not be read back if it were typed.
 const numbers = new Intl.NumberFormat(deviceLocale, { useGrouping: false, maximumFractionDigits: 6 });
@@ -32,12 +32,9 @@ export function amountLabel(amounts: readonly Amount[]): string | undefined {
 export const joinParts = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
 
-export const nameOfMember = (rows: ShownRows, userId: string | null) =>
-  shortNameOf(rows, userId) ?? t('common.someone');
-
 /** "Bought by Ben · 10:42" */
 export const purchaseInWords = (rows: ShownRows, by: string | null, at: string | null, today: string) =>
-  joinParts(t('lists.item.boughtBy', { name: nameOfMember(rows, by) }), at && momentInWords(at, today));
+  joinParts(t('lists.item.boughtBy', { name: shortNameOf(rows, by) }), at && momentInWords(at, today));
 
 /** The warning that someone else has bought this in the last day. */
 export function purchaseWarning(
@@ -47,7 +44,7 @@ export function purchaseWarning(
 ) {
   const purchase = recentPurchase(rows, key, now);
   if (!purchase || purchase.by === userId) return undefined;
-  const warning = t('lists.item.justBought', { name: nameOfMember(rows, purchase.by) });
+  const warning = t('lists.item.justBought', { name: shortNameOf(rows, purchase.by) });
   return joinParts(warning, purchase.at && momentInWords(purchase.at, dayOf(now)));
 }
 

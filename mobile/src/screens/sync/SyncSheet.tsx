@@ -13,6 +13,7 @@ import { useClient } from '@/hooks/useClient';
 import { useReplica, useSyncStatus } from '@/hooks/useReplica';
 import { useToday } from '@/hooks/useToday';
 import { formatDate, formatDay } from '@/i18n/formats';
+import { fullNameOf } from '@/i18n/names';
 import { describeFailure } from '@/i18n/problems';
 import { openExportSheet } from '@/screens/account/ExportSheet';
 
@@ -34,9 +35,7 @@ function SyncSheet() {
   const replica = useReplica();
   const situation = useSyncStatus(situationOf);
   const revived = useSyncStatus((status) => status.revivedUserIds);
-  const names = revived
-    .map((id) => replica.rows.get('users', id)?.displayName ?? t('common.someone'))
-    .join(', ');
+  const names = revived.map((id) => fullNameOf(replica.rows, id)).join(', ');
   const today = useToday();
   const [trying, setTrying] = useState(false);
 

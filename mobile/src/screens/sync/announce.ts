@@ -5,6 +5,7 @@ import { t } from 'i18next';
 import { ask } from '@/components/sheets/ask';
 import { closeAllSheets } from '@/components/sheets/stack';
 import { hideToast, showNotice, showToast } from '@/components/toasts';
+import { fullNameOf } from '@/i18n/names';
 import { showRemoval } from '@/screens/auth/RemovalBanner';
 
 import { describeCause, subjectOf } from './describeChange';
@@ -26,7 +27,7 @@ function announceSetbacks(setbacks: readonly Setback[], { rows, userId }: Replic
 async function offerListBack(listId: string, replica: Replica) {
   const list = replica.rows.get('shoppingLists', listId);
   if (!list?.deletedAt) return;
-  const name = replica.rows.get('users', list.updatedBy ?? '')?.displayName ?? t('common.someone');
+  const name = fullNameOf(replica.rows, list.updatedBy);
   const restore = await ask({
     title: t('sync.deletedList.title', { list: list.name }),
     message: t('sync.deletedList.message', { name }),

@@ -3,6 +3,7 @@ import type { PendingAction, PendingChange, Setback, ShownRows } from '@family-o
 import { t } from 'i18next';
 
 import { en } from '@/i18n/locales/en';
+import { fullNameOf } from '@/i18n/names';
 
 export interface Description {
   subject: string;
@@ -20,9 +21,6 @@ export function subjectOf(change: PendingChange, rows: ShownRows): string {
   const parent = rows.get('bills', String(billId)) ?? rows.get('budgetCategories', String(categoryId));
   return String(name ?? title ?? parent?.name ?? t('sync.unnamed'));
 }
-
-const nameOf = (userId: unknown, rows: ShownRows) =>
-  rows.get('users', String(userId))?.displayName ?? t('common.someone');
 
 function deedOf(change: PendingChange, rows: ShownRows): string {
   const { table, op, payload, creates } = change;
@@ -46,7 +44,8 @@ function deedOf(change: PendingChange, rows: ShownRows): string {
   if ('quantity' in payload) return t('sync.deeds.quantity', { quantity: Number(payload.quantity) });
   if ('note' in payload) return t('sync.deeds.note');
   if (payload.assigneeId === null) return t('sync.deeds.unassigned');
-  if ('assigneeId' in payload) return t('sync.deeds.assigned', { name: nameOf(payload.assigneeId, rows) });
+  if ('assigneeId' in payload)
+    return t('sync.deeds.assigned', { name: fullNameOf(rows, String(payload.assigneeId)) });
   return t(Object.keys(payload).length === 0 ? 'sync.deeds.restored' : 'sync.deeds.edited');
 }
 
@@ -70,7 +69,7 @@ export function describeAction({ changes }: PendingAction, rows: ShownRows): Des
 function describeWinner(winner: PushedRow, rows: ShownRows, userId: string): string {
   const outcome = winner.deletedAt === null ? 'changed' : 'deleted';
   if (winner.updatedBy === userId) return t(`sync.lostToMe.${outcome}`);
-  return t(`sync.lostTo.${outcome}`, { name: nameOf(winner.updatedBy, rows) });
+  return t(`sync.lostTo.${outcome}`, { name: fullNameOf(rows, winner.updatedBy) });
 }
 
 const isKnownRefusal = (code: string): code is keyof typeof en.sync.refusals => code in en.sync.refusals;

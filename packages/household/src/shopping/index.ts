@@ -1,15 +1,15 @@
 export { planAdd, type Plan, type Question } from './adding';
 export { aisleOf, aisleOrderOf, sectionsOf } from './aisles';
 export { isOne, stepAmount, type Amount } from './amounts';
+export * from './drafts';
 export { planEdit } from './editing';
 export { otherListsWaiting, recentPurchase } from './hints';
 export { BOUGHT_BY_LIST, LISTS, type ShoppingRows } from './indexes';
 export { itemKey } from './itemKey';
 export { boughtLines, currentItems, linesToBuy, type Line } from './lines';
-export { filledLines, readLine, readListText, writeListText, type TextLine } from './listText';
-export { readQuantity, writeQuantity } from './numbers';
+export { filledLines, readListText, writeListText, type TextLine } from './listText';
 export { pasteEdits, previewPaste, type PastedLine } from './pasting';
 export { forgetProduct, knownNames, type Shopper } from './products';
-export { checkWanted, type EntryProblem, type Unreadable, type Wanted } from './readEntry';
+export { type EntryProblem, type Unreadable, type Wanted } from './readEntry';
 export { matchingSuggestions, recalledAmount, usualSuggestions, type Suggestion } from './suggestions';
 export { clearBought, deleteItems, markBought, planUntick } from './ticking';

@@ -1,11 +1,15 @@
 import { LIMITS } from '@family-organizer/household';
 import {
+  BLANK_ENTRY,
   filledLines,
   itemKey,
   knownNames,
   planAdd,
+  readEntryText,
   readListText,
   recalledAmount,
+  withDetails,
+  type EntryDraft,
   type Suggestion,
   type Unreadable,
   type Wanted,
@@ -24,10 +28,10 @@ import { carryOut } from '../actions';
 import type { ListView } from '../detail/listView';
 import { openPasteSheet } from '../sheets/PasteSheet';
 import { problemInWords } from '../words';
-import { BLANK, readText, useDraft, withDetails, type Draft } from './draft';
 import { EntryField } from './EntryField';
 import { Reading } from './Reading';
 import { Suggestions } from './Suggestions';
+import { useDraft } from './useDraft';
 
 /** Typing leaves the buttons beside the field alone. */
 const StillButton = memo(IconButton);
@@ -45,10 +49,10 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
   const [error, setError] = useState<string>();
 
   const lineCount = filledLines(draft.text).length;
-  const reading = lineCount === 1 ? readText(replica.rows, draft) : NOTHING;
+  const reading = lineCount === 1 ? readEntryText(replica.rows, draft) : NOTHING;
   const typed = 'problem' in reading ? undefined : reading;
 
-  function change(changed: Partial<Draft>) {
+  function change(changed: Partial<EntryDraft>) {
     setDraft((current) => ({ ...current, ...changed }));
     setError(undefined);
   }
@@ -71,7 +75,7 @@ export const Composer = memo(function Composer({ view }: { view: ListView }) {
       replica,
       (shopper) => planAdd(shopper, listId, wanted),
       () => {
-        change(BLANK);
+        change(BLANK_ENTRY);
         view.showAdded(itemKey(wanted.name));
         AccessibilityInfo.announceForAccessibility(t('lists.composer.added', { name: wanted.name }));
       },

@@ -1,10 +1,9 @@
-import { LIMITS, tidyName } from '@family-organizer/household';
+import { LIMITS } from '@family-organizer/household';
 import {
-  readQuantity,
+  readTypedAmount,
   stepAmount,
-  writeQuantity,
-  type Amount,
-  type Unreadable,
+  typeAmount,
+  type TypedAmount,
 } from '@family-organizer/household/shopping';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -14,23 +13,6 @@ import { TextField } from '@/components/TextField';
 import { space, textScale } from '@/theme';
 
 import { decimalSign } from '../words';
-
-export interface TypedAmount {
-  quantity: string;
-  unit: string;
-}
-
-export const typeAmount = ({ quantity, unit }: Amount): TypedAmount => ({
-  quantity: writeQuantity(quantity, decimalSign),
-  unit: unit ?? '',
-});
-
-export function readAmount(typed: TypedAmount): Amount | Unreadable {
-  const quantity = readQuantity(typed.quantity);
-  return typeof quantity === 'string'
-    ? { problem: quantity }
-    : { quantity, unit: tidyName(typed.unit) || null };
-}
 
 interface Props {
   value: TypedAmount;
@@ -43,9 +25,9 @@ interface Props {
 export function AmountFields({ value, onChange, onSubmit, onRemove }: Props) {
   const { t } = useTranslation();
   function step(direction: 1 | -1) {
-    const amount = readAmount(value);
+    const amount = readTypedAmount(value);
     if ('problem' in amount) onChange({ ...value, quantity: '1' });
-    else onChange(typeAmount(stepAmount(amount, direction)));
+    else onChange(typeAmount(stepAmount(amount, direction), decimalSign));
   }
   return (
     <View style={styles.fields}>

@@ -1,8 +1,17 @@
-import { AISLES, changedFields, listItemFields } from '@family-organizer/household';
-import { aisleOf, LISTS, planEdit, type Amount, type Line } from '@family-organizer/household/shopping';
+import { AISLES, changedFields } from '@family-organizer/household';
+import {
+  aisleOf,
+  lineChanges,
+  LISTS,
+  planEdit,
+  readTypedAmount,
+  typeAmount,
+  type Amount,
+  type Line,
+  type TypedAmount,
+} from '@family-organizer/household/shopping';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { z } from 'zod';
 
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/FieldFrame';
@@ -17,22 +26,12 @@ import { useReplica } from '@/hooks/useReplica';
 import { useRows } from '@/hooks/useRows';
 import { useToday } from '@/hooks/useToday';
 import { momentInWords } from '@/i18n/formats';
+import { shortNameOf } from '@/i18n/names';
 import { space } from '@/theme';
 
 import { carryOut, deleteLine } from '../actions';
-import { joinParts, nameOfMember, problemInWords } from '../words';
-import { AmountFields, readAmount, typeAmount, type TypedAmount } from './AmountFields';
-
-const { shape } = listItemFields;
-const changeable = z
-  .object({
-    name: shape.name,
-    note: shape.note.unwrap(),
-    amounts: z.array(z.object({ quantity: shape.quantity, unit: shape.unit }).nullable()),
-    listId: shape.listId,
-    aisle: z.enum(AISLES),
-  })
-  .partial();
+import { decimalSign, joinParts, problemInWords } from '../words';
+import { AmountFields } from './AmountFields';
 
 function ItemEditor({ line }: { line: Line }) {
   const { t } = useTranslation();
@@ -42,7 +41,7 @@ function ItemEditor({ line }: { line: Line }) {
   const lists = useRows(LISTS);
   const form = useForm({
     name: line.name,
-    amounts: line.amounts.map<TypedAmount | null>(typeAmount),
+    amounts: line.amounts.map<TypedAmount | null>((amount) => typeAmount(amount, decimalSign)),
     note: line.note ?? '',
     aisle: aisleOf(replica.rows, line.key),
     listId: line.first.listId,
@@ -54,10 +53,10 @@ function ItemEditor({ line }: { line: Line }) {
 
   function save() {
     const { amounts: typedAmounts, note, ...rest } = changedFields(form.opened, form.values);
-    const read = typedAmounts?.map((typed) => typed && readAmount(typed));
+    const read = typedAmounts?.map((typed) => typed && readTypedAmount(typed));
     const unreadable = read?.find((amount) => amount !== null && 'problem' in amount);
     const changes = form.check(
-      changeable,
+      lineChanges,
       { ...rest, amounts: read as Amount[], note: note === undefined ? undefined : note.trim() || null },
       { amounts: unreadable && problemInWords(unreadable.problem) },
     );
@@ -78,7 +77,7 @@ function ItemEditor({ line }: { line: Line }) {
     deleteLine(replica, line);
   }
 
-  const authors = new Set(line.items.map(({ createdBy }) => nameOfMember(replica.rows, createdBy)));
+  const authors = new Set(line.items.map(({ createdBy }) => shortNameOf(replica.rows, createdBy)));
   return (
     <FormSheet title={t('lists.editor.title')} form={form} onSubmit={save}>
       <TextField label={t('lists.editor.name')} onSubmitEditing={save} {...form.field('name')} />
