@@ -3,8 +3,11 @@ module.exports = (api) => {
   // plugin gets no options at all: it writes to them at every file, which would defeat Jest's cache.
   const web = api.caller((caller) => caller?.platform === 'web');
   const worklets = web ? { omitNativeOnlyData: true, substituteWebPlatformChecks: true } : undefined;
+  const jest = api.caller((caller) => caller?.bundler === 'jest');
   return {
     presets: [['babel-preset-expo', { worklets: false, reanimated: false }]],
     plugins: [['react-native-worklets/plugin', worklets]],
+    // Jest runs CommonJS, which has no `import()`.
+    overrides: jest ? [{ include: './src', plugins: ['@babel/plugin-transform-dynamic-import'] }] : [],
   };
 };
