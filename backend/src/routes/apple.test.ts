@@ -4,6 +4,7 @@ import Fastify from 'fastify';
 import { exportJWK, generateKeyPair, SignJWT } from 'jose';
 import { afterAll, expect, test } from 'vitest';
 
+import { resetPassword } from '../services/accounts/account';
 import { PASSWORD, Person } from '../testing/person';
 import { onEachDatabase, ownWorld } from '../testing/world';
 
@@ -66,6 +67,16 @@ onEachDatabase(
       ['no structure', async () => ({ identityToken: 'nonsense', nonce: NONCE })],
     ])('a token with %s is refused', async (_, make) => {
       expect(await signIn(await make())).toMatchObject({ status: 401, body: { error: 'wrong_credentials' } });
+    });
+
+    test('resetting the password also shuts out a linked Apple ID', async () => {
+      const cleo = await world.signUp();
+      const linked = await proof({ email: cleo.email });
+      await cleo.call('POST /account/apple', linked);
+      expect((await signIn(linked)).status).toBe(200);
+
+      await resetPassword(world.context, cleo.email, 'a new password');
+      expect((await signIn(linked)).body.error).toBe('email_taken');
     });
 
     test('a matching email takes over no account; its owner links Apple while signed in', async () => {

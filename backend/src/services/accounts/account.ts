@@ -66,7 +66,8 @@ export async function resetPassword(context: Context, email: string, password: s
   return transact(context, async (work) => {
     const account = await work.db
       .updateTable('accounts')
-      .set({ passwordHash })
+      // Whoever had taken the account may have linked an Apple ID of their own.
+      .set({ passwordHash, appleSubject: null })
       .where('email', '=', email)
       .returning('id')
       .executeTakeFirst();
