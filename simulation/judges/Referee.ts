@@ -114,8 +114,8 @@ export class Referee {
     const parentId = parentField && !(row && deletes) ? (payload![parentField] as string) : undefined;
     const parent = this.rows.get(parentId ?? '');
     if (parent && parent.familyId !== familyId) return { status: 'rejected' };
-    // A new row's payload carries `createdAt`. A list or a task can also be made from its name alone.
-    const makesRow = payload?.createdAt || payload?.title || (table === 'shoppingLists' && payload?.name);
+    // A new row's payload carries `createdAt`. A list, a product or a task can also be made from its name alone.
+    const makesRow = payload?.createdAt || payload?.title || (['shoppingLists', 'products'].includes(table) && payload?.name);
     const unusable = (!row && !makesRow) || (parentId && !parent && table !== 'bills');
     if (unusable) return { status: deletes ? 'applied' : 'rejected' };
 
