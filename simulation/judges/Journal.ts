@@ -32,8 +32,8 @@ export class Journal {
   /** The memberships that have ended at some time, or that their user has given up. */
   readonly ended = new Set<string>();
   readonly families: string[] = [];
- /** Still on screen, although their wipe may have begun. */
- private readonly doomed = new Set<Replica>();
+  /** Still on screen, although their wipe may have begun. */
+  private readonly doomed = new Set<Replica>();
 
   constructor(private readonly world: World) {}
 
@@ -55,7 +55,13 @@ export class Journal {
       .getState()
       .pending.slice(before)
       .flatMap((action) => action.changes);
-    const entries = changes.map((change): Entry => ({ change, app, replica, answers: [], wiped: this.doomed.has(replica) }));
+    const entries = changes.map((change): Entry => ({
+      change,
+      app,
+      replica,
+      answers: [],
+      wiped: this.doomed.has(replica),
+    }));
     for (const entry of entries) {
       this.entries.set(entry.change.id, entry);
       world.note('change made', () => `${app.name} ${JSON.stringify(entry.change)}`);
@@ -79,8 +85,9 @@ export class Journal {
       'only the end of a membership wipes a device',
       () => phone.name,
     );
-    for (const { replica } of phone.apps) if (replica?.membershipId === membershipId) this.doomed.add(replica);
- for (const entry of this.entriesOf(phone)) entry.wiped ||= entry.replica.membershipId === membershipId;
+    for (const { replica } of phone.apps)
+      if (replica?.membershipId === membershipId) this.doomed.add(replica);
+    for (const entry of this.entriesOf(phone)) entry.wiped ||= entry.replica.membershipId === membershipId;
   }
 
   watch(app: App) {

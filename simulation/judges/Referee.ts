@@ -115,7 +115,10 @@ export class Referee {
     const parent = this.rows.get(parentId ?? '');
     if (parent && parent.familyId !== familyId) return { status: 'rejected' };
     // A new row's payload carries `createdAt`. A list, a product or a task can also be made from its name alone.
-    const makesRow = payload?.createdAt || payload?.title || (['shoppingLists', 'products'].includes(table) && payload?.name);
+    const makesRow =
+      payload?.createdAt ||
+      payload?.title ||
+      (['shoppingLists', 'products'].includes(table) && payload?.name);
     const unusable = (!row && !makesRow) || (parentId && !parent && table !== 'bills');
     if (unusable) return { status: deletes ? 'applied' : 'rejected' };
 

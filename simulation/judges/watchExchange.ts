@@ -53,9 +53,9 @@ export async function watchExchange(
   const left = status === 204 && request.path === `/families/${replica?.familyId}/members/${replica?.userId}`;
   const toldRemoved = request.query.membershipId && status === 200 && body.includes('"removed":true');
   if (replica && left) {
- world.journal.ended.add(replica.membershipId);
- world.journal.recordWipe(app.phone, replica.membershipId);
-}
+    world.journal.ended.add(replica.membershipId);
+    world.journal.recordWipe(app.phone, replica.membershipId);
+  }
   if (toldRemoved) world.journal.recordWipe(app.phone, request.query.membershipId!);
   if (status !== 200) return;
   if (request.path === '/sync/pull') checkPull(world, JSON.parse(body));

@@ -6,6 +6,9 @@ import type { PendingChange } from '../types/replica';
 import type { Ledger } from './Ledger';
 import { instantAt } from './ServerTime';
 
+/** A row that seems to have been made this far ahead was made before a fast clock was put right. */
+const CLOCK_CORRECTED_MS = 60_000;
+
 export interface PlannedChange {
   change: PendingChange;
   before: PushedRow | undefined;
@@ -55,7 +58,8 @@ export class Planner {
     if (!merged) throw new Error(`The new row in ${change.table} lacks a field.`);
     if (!before) {
       // Rows made in one millisecond, such as pasted lines, keep the order that they were made in.
-      this.lastCreatedAt = Math.max(now, this.lastCreatedAt + 1);
+      const runsOn = this.lastCreatedAt >= now && this.lastCreatedAt - now < CLOCK_CORRECTED_MS;
+      this.lastCreatedAt = runsOn ? this.lastCreatedAt + 1 : now;
       payload.createdAt = change.payload.createdAt ?? instantAt(this.lastCreatedAt);
       if (change.payload.createdBy !== undefined) payload.createdBy = fieldsOf(merged).createdBy;
     }

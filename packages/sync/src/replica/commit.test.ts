@@ -61,6 +61,20 @@ describe('an edit', () => {
     expect([itemOn(ana, milk).bought, statusOf(ana).pending]).toEqual([false, []]);
   });
 
+  it('dates new rows by the present again once a fast clock has been corrected', async () => {
+    const { ana, listId, server, clock } = await startShopping();
+    let error = 0;
+    const cleo = await new TestPhone(server, { now: () => clock.now() + error, after: clock.after }).signUp(
+      'Cleo',
+    );
+    await cleo.client.family.join(codeOf(ana));
+    error = 86_400_000;
+    addItems(cleo, listId, ['Eggs']);
+    await cleo.replica.syncNow();
+    const [rice] = addItems(cleo, listId, ['Rice']);
+    expect(itemOn(cleo, rice!).createdAt).toBe(server.now());
+  });
+
   it('is stamped by the clock of the server, also after a restart with no signal', async () => {
     const { ana, milk, server, clock } = await startShopping();
     const slow = { now: () => clock.now() - 86_400_000, after: clock.after };
