@@ -2,6 +2,8 @@ import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSt
 
 import { pressOnSpace } from '@/platform/spaceKey';
 
+import { isStrayTap } from './strayTap';
+
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress(): void;
   style?: StyleProp<ViewStyle>;
@@ -19,7 +21,7 @@ export function Touchable({
   return (
     <Pressable
       role={role}
-      onPress={() => onPress()}
+      onPress={(event) => isStrayTap(event) || onPress()}
       {...(role !== 'button' && pressOnSpace(onPress))}
       {...props}
       style={({ pressed }) => [style, pressed && pressedStyle, props.disabled && styles.disabled]}
