@@ -34,7 +34,7 @@
       }
       textarea::placeholder {
         overflow: hidden;
-        text-overflow: ellipsis;
+        font-size: min(1em, 24px);
         white-space: nowrap;
       }
       @media (prefers-color-scheme: dark) {

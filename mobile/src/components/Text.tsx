@@ -22,7 +22,8 @@ const VARIANTS = {
   screenTitle: face(28, 900, 'brand', 1.3),
   sheetTitle: face(23, 900, 'title', 1.4),
   heading: face(19, 800, 'title', 1.7),
-  row: face(17, 700, 'title'),
+  // A name in a right-to-left script stays beside its tick.
+  row: face(17, 700, 'title', LARGEST_TEXT_SCALE, { textAlign: 'left' }),
   body: face(16, 400, 'body'),
   button: face(16, 800, 'brand'),
   label: face(14, 700, 'title'),

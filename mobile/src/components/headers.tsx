@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusReturn } from '@/hooks/useFocusReturn';
 import { SyncBadge } from '@/screens/sync/SyncBadge';
 import { space, textScale, themedStyles } from '@/theme';
 
@@ -39,6 +40,7 @@ export function BackHeader({ title, withBadge, children }: BackHeaderProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  useFocusReturn();
   return (
     <View style={[styles.raised, { paddingTop: useSafeAreaInsets().top }]}>
       <Column>

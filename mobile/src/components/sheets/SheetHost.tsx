@@ -1,11 +1,13 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useFocusReturn } from '@/hooks/useFocusReturn';
 import { AboveKeyboard } from '@/platform/AboveKeyboard';
-import { focusWithin, rememberFocus } from '@/platform/focus';
+import { focusWithin } from '@/platform/focus';
 import { size, space, themedStyles } from '@/theme';
 
+import { isStrayTap } from '../strayTap';
 import { carryToastOver, ToastHost } from '../toasts';
 import { SheetLayer } from './SheetLayer';
 import { SheetContext, useSheetStack, type OpenSheet } from './stack';
@@ -14,11 +16,8 @@ import { SheetContext, useSheetStack, type OpenSheet } from './stack';
 function Slot({ sheet, covered }: { sheet: OpenSheet; covered: boolean }) {
   const styles = useStyles();
   const view = useRef<View>(null);
-  const [restoreFocus] = useState(rememberFocus);
-  useEffect(() => {
-    focusWithin(view.current);
-    return restoreFocus;
-  }, [restoreFocus]);
+  useFocusReturn();
+  useEffect(() => focusWithin(view.current), []);
   return (
     <View
       ref={view}
@@ -53,7 +52,7 @@ export function SheetHost({ children }: { children: ReactNode }) {
           <Slot key={sheet.key} sheet={sheet} covered={sheet !== top} />
         ))}
         {/* Last, because a browser gives the focus to the first thing that can take it. */}
-        <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={dismiss} style={styles.backdrop} />
+        <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={(event) => isStrayTap(event) || dismiss()} style={styles.backdrop} />
       </AboveKeyboard>
       {open && <ToastHost position="top" />}
     </SheetLayer>

@@ -1,12 +1,19 @@
 import { useEffect } from 'react';
-import { Modal } from 'react-native';
+import { Modal, type ModalProps } from 'react-native';
 
+import { useFocusReturn } from '@/hooks/useFocusReturn';
 import { useLatestCallback } from '@/hooks/useLatestCallback';
 
 import type { SheetLayerProps } from './SheetLayer';
 import { titleIdOf, useSheetStack } from './stack';
 
 /** In a browser a `Modal` keeps the focus inside the sheet, and answers Escape. */
+function Dialog(props: ModalProps) {
+  // For a sheet that took a menu's place, since the entry that opened it has gone.
+  useFocusReturn();
+  return <Modal transparent {...props} />;
+}
+
 export function SheetLayer({ open, onDismiss, behind, children }: SheetLayerProps) {
   const top = useSheetStack((stack) => stack.at(-1));
   const dismiss = useLatestCallback(onDismiss);
@@ -27,9 +34,9 @@ export function SheetLayer({ open, onDismiss, behind, children }: SheetLayerProp
     <>
       {behind}
       {top && (
-        <Modal transparent aria-labelledby={titleIdOf(top)} onRequestClose={onDismiss}>
+        <Dialog aria-labelledby={titleIdOf(top)} onRequestClose={onDismiss}>
           {children}
-        </Modal>
+        </Dialog>
       )}
     </>
   );

@@ -72,6 +72,16 @@ it("checks the server's address before any password is sent, and remembers it", 
   expect(screen.getByLabelText('Server address')).toHaveDisplayValue(HOME);
 });
 
+it('signs up with an email and a password alone', async () => {
+  await openNewPhone();
+  await fill('Server address', HOME);
+  await press('Create account');
+  await fill('Email', 'cleo@example.com');
+  await fill('Password', PASSWORD);
+  await press('Create account');
+  await see(/^Welcome, cleo/i);
+});
+
 it('signs up, refuses a bad name and a bad code, and creates a family', async () => {
   const { phone } = await openNewPhone();
   await fill('Server address', HOME);

@@ -5,6 +5,7 @@ import { Avatar } from '@/components/Avatar';
 import { Chip, ChipRow } from '@/components/Chip';
 import { useMembers } from '@/hooks/useMembers';
 import { useReplica } from '@/hooks/useReplica';
+import { shortNameOf } from '@/i18n/names';
 
 import { EVERY_TASK, type TaskFilter } from './indexes';
 
@@ -15,7 +16,7 @@ export interface FilterProps {
 
 export function FilterChips({ filter, onFilter }: FilterProps) {
   const { t } = useTranslation();
-  const { userId } = useReplica();
+  const { rows, userId } = useReplica();
   const others = useMembers().filter(({ user }) => user.id !== userId);
   const choosing = (value: TaskFilter) => ({ selected: filter === value, onPress: () => onFilter(value) });
   return (
@@ -28,7 +29,7 @@ export function FilterChips({ filter, onFilter }: FilterProps) {
       {others.map(({ user }) => (
         <Chip
           key={user.id}
-          label={user.displayName}
+          label={shortNameOf(rows, user.id)}
           leading={<Avatar user={user} size={24} />}
           {...choosing(user.id)}
         />

@@ -8,7 +8,7 @@ import { ErrorText } from '@/components/FieldFrame';
 import { Pill } from '@/components/Pill';
 import { Text } from '@/components/Text';
 import { useReplica } from '@/hooks/useReplica';
-import { space } from '@/theme';
+import { space, textScale } from '@/theme';
 
 import { amountLabel, joinParts, otherListsHint, purchaseWarning } from '../words';
 
@@ -58,8 +58,8 @@ export function Reading({ listId, text, reading, error, onKeepAsTyped }: Props) 
 }
 
 const styles = StyleSheet.create({
-  reading: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.xl },
-  words: { flex: 1, paddingVertical: space.xs },
+  reading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingHorizontal: space.xl },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 128 * textScale, paddingVertical: space.xs },
   parts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
 });
