@@ -97,7 +97,7 @@ test('a removed member is told, keeps nothing and sends nothing, and their name 
       .poll(() => storedText(page))
       .not.toMatch(new RegExp(traces.map((trace) => `\\b${trace}\\b`).join('|')));
     await page.reload();
-    await expect(button(page, 'Create family')).toBeVisible();
+    await expect(page.getByText('You are no longer a member of your family.')).toBeVisible();
   }
 
   expect(await ana.rows('listItems')).toMatchObject([{ name: 'Coffee' }]);

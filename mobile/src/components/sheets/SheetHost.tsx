@@ -52,7 +52,13 @@ export function SheetHost({ children }: { children: ReactNode }) {
           <Slot key={sheet.key} sheet={sheet} covered={sheet !== top} />
         ))}
         {/* Last, because a browser gives the focus to the first thing that can take it. */}
-        <Pressable aria-hidden focusable={false} tabIndex={-1} onPress={(event) => isStrayTap(event) || dismiss()} style={styles.backdrop} />
+        <Pressable
+          aria-hidden
+          focusable={false}
+          tabIndex={-1}
+          onPress={(event) => isStrayTap(event) || dismiss()}
+          style={styles.backdrop}
+        />
       </AboveKeyboard>
       {open && <ToastHost position="top" />}
     </SheetLayer>

@@ -58,7 +58,13 @@ export function Reading({ listId, text, reading, error, onKeepAsTyped }: Props) 
 }
 
 const styles = StyleSheet.create({
-  reading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm, paddingHorizontal: space.xl },
+  reading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: space.sm,
+    paddingHorizontal: space.xl,
+  },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 128 * textScale, paddingVertical: space.xs },
   parts: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   name: { flexShrink: 1 },
