@@ -52,6 +52,13 @@
       #root {
         display: flex;
       }
+      /* Navigators hide a screen with an inline style that drops its layout. This hides it and keeps that. */
+      @supports (content-visibility: hidden) {
+        #root [style*='display: none'] {
+          display: flex !important;
+          content-visibility: hidden;
+        }
+      }
     </style>
   </head>
   <body>

@@ -1,5 +1,5 @@
+import { t } from 'i18next';
 import { useMemo, useRef, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type AccessibilityActionEvent, type GestureResponderEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -27,7 +27,6 @@ interface Props extends Omit<TouchableProps, 'onLongPress'> {
  * back, so a recycled row has no open state to pass on.
  */
 export function SwipeRow({ onPress, onEdit, onDelete, trailing, style, ...touchable }: Props) {
-  const { t } = useTranslation();
   const styles = useStyles();
   const [swiping, setSwiping] = useState(false);
   const offset = useSharedValue(0);

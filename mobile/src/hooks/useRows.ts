@@ -1,13 +1,31 @@
 import type { TableName } from '@family-organizer/household';
 import type { RowIndex, ShownRows } from '@family-organizer/sync';
-import { useCallback, useSyncExternalStore } from 'react';
+import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 
 import { useReplica } from './useReplica';
 
-/** Renders again when the result changes. It runs after every edit, so keep it cheap and its result stable. */
+export interface InView {
+  now(): boolean;
+  onReturn(listener: () => void): () => void;
+}
+
+/** Whether the screen around a component is the one in front. Sheets and toasts always are. */
+export const InViewContext = createContext<InView>({ now: () => true, onReturn: () => () => {} });
+
+/**
+ * Renders again when the result changes, or on a screen that is out of view, when the user comes back to it.
+ * `read` runs after every edit, so keep it cheap and its result stable.
+ */
 export function useFromRows<Result>(read: (rows: ShownRows) => Result): Result {
   const { rows } = useReplica();
-  const subscribe = useCallback((listener: () => void) => rows.subscribe(listener), [rows]);
+  const inView = use(InViewContext);
+  const subscribe = useCallback(
+    (listener: () => void) => {
+      const stops = [rows.subscribe(() => inView.now() && listener()), inView.onReturn(listener)];
+      return () => stops.forEach((stop) => stop());
+    },
+    [rows, inView],
+  );
   return useSyncExternalStore(subscribe, () => read(rows));
 }
 

@@ -9,6 +9,7 @@ import { TasksScreen } from '@/screens/tasks/TasksScreen';
 import { useResumeSeries } from '@/screens/tasks/useResumeSeries';
 
 import type { TabRoutes } from './routes';
+import { sceneLayout } from './Scene';
 import { TabBar } from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -20,6 +21,7 @@ export function HomeTabs() {
     <Tabs.Navigator
       backBehavior="history"
       screenOptions={{ headerShown: false }}
+      screenLayout={sceneLayout}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Lists" component={ListsScreen} />

@@ -11,6 +11,7 @@ import { TaskEditorScreen } from '@/screens/tasks/TaskEditorScreen';
 
 import { HomeTabs } from './HomeTabs';
 import type { StackRoutes } from './routes';
+import { sceneLayout } from './Scene';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 
@@ -19,7 +20,7 @@ export function RootStack() {
   const state = useClientState();
   const place = state.phase === 'inFamily' ? state.replica.membershipId : state.phase;
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={sceneLayout}>
       <Stack.Group navigationKey={place}>
         {state.phase === 'signedOut' && <Stack.Screen name="SignIn" component={SignInScreen} />}
         {state.phase === 'noFamily' && <Stack.Screen name="FamilySetup" component={FamilySetupScreen} />}

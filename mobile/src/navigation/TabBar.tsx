@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { Icon, type IconName } from '@/components/Icon';
 import { Column } from '@/components/Screen';
 import { Text } from '@/components/Text';
 import { Touchable } from '@/components/Touchable';
+import { useLatestCallback } from '@/hooks/useLatestCallback';
 import { useUrgentBillCount } from '@/screens/bills/useUrgentBillCount';
 import { useMyDueTaskCount } from '@/screens/tasks/useMyDueTaskCount';
 import { radius, space, themedStyles } from '@/theme';
@@ -28,17 +30,18 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     Tasks: useMyDueTaskCount(),
     Bills: useUrgentBillCount(),
   };
+  const open = useLatestCallback((tab: TabName) => navigation.navigate(tab, state.routes.find(({ name }) => name === tab)?.params));
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Column>
         <View role="tablist" style={styles.tabs}>
-          {state.routes.map(({ key, name, params }, place) => (
+          {state.routes.map(({ key, name }, place) => (
             <Tab
               key={key}
               name={name as TabName}
               selected={place === state.index}
               count={counts[name as TabName] ?? 0}
-              onPress={() => navigation.navigate(name, params)}
+              onOpen={open}
             />
           ))}
         </View>
@@ -47,17 +50,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-function Tab({
-  name,
-  selected,
-  count,
-  onPress,
-}: {
+interface TabProps {
   name: TabName;
   selected: boolean;
   count: number;
-  onPress(): void;
-}) {
+  onOpen(name: TabName): void;
+}
+
+const Tab = memo(function Tab({ name, selected, count, onOpen }: TabProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const label = t(`common.tabs.${name}`);
@@ -71,7 +71,7 @@ function Tab({
       aria-selected={selected}
       aria-describedby={attention && countId}
       accessibilityHint={attention}
-      onPress={onPress}
+      onPress={() => onOpen(name)}
       style={styles.tab}
     >
       <View style={[styles.icon, selected && styles.selected]}>
@@ -89,7 +89,7 @@ function Tab({
       </Text>
     </Touchable>
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },

@@ -1,7 +1,7 @@
 import { formatAmount, type Notation, type Occurrence } from '@family-organizer/household/money';
 import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { shallow } from 'zustand/shallow';
 
 import { CheckCircle } from '@/components/CheckCircle';
@@ -22,7 +22,6 @@ interface Props {
 }
 
 function Row({ occurrence, notation }: Props) {
-  const { t } = useTranslation();
   const replica = useReplica();
   const navigation = useNavigation();
   const today = useToday();

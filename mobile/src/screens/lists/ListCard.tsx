@@ -1,8 +1,8 @@
 import type { ShoppingList } from '@family-organizer/household';
 import { BOUGHT_BY_LIST, linesToBuy } from '@family-organizer/household/shopping';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { memo, useCallback, useSyncExternalStore } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useNavigation } from '@react-navigation/native';
+import { t } from 'i18next';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Beside } from '@/components/Beside';
@@ -12,6 +12,7 @@ import { Pill } from '@/components/Pill';
 import { SwipeRow } from '@/components/SwipeRow';
 import { Text } from '@/components/Text';
 import { useReplica } from '@/hooks/useReplica';
+import { useFromRows } from '@/hooks/useRows';
 import { space } from '@/theme';
 
 import { deleteList } from './actions';
@@ -19,28 +20,13 @@ import { openListMenu } from './sheets/listMenu';
 
 const PREVIEWED = 4;
 
-/** Follows the list only while the card is in view, so that a tick on the open list pays nothing for it. */
-function useContents(listId: string) {
-  const { rows } = useReplica();
-  const focused = useIsFocused();
-  const subscribe = useCallback(
-    (listener: () => void) => (focused ? rows.subscribe(listener) : () => {}),
-    [rows, focused],
-  );
-  return {
-    lines: useSyncExternalStore(subscribe, () => linesToBuy(rows, listId)),
-    anyBought: useSyncExternalStore(subscribe, () => rows.select(BOUGHT_BY_LIST, listId).length > 0),
-  };
-}
-
 export const ListCard = memo(function ListCard({ list }: { list: ShoppingList }) {
-  const { t } = useTranslation();
   const replica = useReplica();
   const navigation = useNavigation();
-  const { lines, anyBought } = useContents(list.id);
+  const lines = useFromRows((rows) => linesToBuy(rows, list.id));
   const names = lines.slice(0, PREVIEWED).map(({ name }) => name);
   const preview = names.join(', ') + (lines.length > PREVIEWED ? '…' : '');
-  const allBought = lines.length === 0 && anyBought;
+  const allBought = useFromRows((rows) => lines.length === 0 && rows.select(BOUGHT_BY_LIST, list.id).length > 0);
   const status = allBought ? t('lists.allBought') : t('lists.toBuy', { count: lines.length });
   return (
     <Card flush>

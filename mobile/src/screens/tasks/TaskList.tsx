@@ -12,6 +12,7 @@ import {
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 
 import { Cell } from '@/components/Cell';
+import { SCREENFUL_AT_ONCE } from '@/components/longLists';
 import { SectionHeader } from '@/components/SectionHeader';
 import { keepToastsClearOf } from '@/components/toasts';
 import { useToday } from '@/hooks/useToday';
@@ -85,6 +86,7 @@ export function TaskList({ filter, header, empty }: Props) {
         renderItem={renderEntry}
         CellRendererComponent={Cell}
         drawDistance={DRAW_AHEAD}
+        overrideProps={SCREENFUL_AT_ONCE}
         onEndReached={showMore}
         onEndReachedThreshold={1}
         ListHeaderComponent={header}

@@ -37,4 +37,11 @@ export function searchKey(name: string): string {
     .replace(/[øłđæœ]/g, (letter) => STROKED[letter] ?? letter);
 }
 
-export const keyOf = perRow((row: { name: string }) => itemKey(row.name));
+const keysByName = new Map<string, string>();
+
+/** Remembered by name and not by row, since years of rows repeat a few hundred names. */
+export function keyOf({ name }: { name: string }): string {
+  let key = keysByName.get(name);
+  if (key === undefined) keysByName.set(name, (key = itemKey(name)));
+  return key;
+}

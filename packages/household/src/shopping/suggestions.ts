@@ -42,6 +42,7 @@ function collector({ rows, familyId }: Reader, limit: number) {
   };
 }
 
+const products = (rows: ShoppingRows) => rows.select(PRODUCTS_BY_USE);
 const purchases = (rows: ShoppingRows) => distinctPurchases(rows.select(ALL_BOUGHT));
 
 /** For an empty field: what the family buys most, apart from what is on the list or just came off it. */
@@ -50,7 +51,7 @@ export function usualSuggestions(reader: Reader, listId: string, limit: number):
   const { found, take } = collector(reader, limit);
   const isMissing = (row: Suggestion) =>
     !waitingLine(rows, listId, keyOf(row)) && !justBoughtLine(rows, listId, keyOf(row), now);
-  take(rows.select(PRODUCTS_BY_USE), (product) => product.timesBought > 0 && isMissing(product));
+  take(products(rows), (product) => product.timesBought > 0 && isMissing(product));
   if (found.size < limit) take(purchases(rows), isMissing);
   return [...found.values()];
 }
@@ -60,7 +61,9 @@ export function matchingSuggestions(reader: Reader, typed: string, limit: number
   const text = searchKey(typed);
   const { found, take } = collector(reader, limit);
   for (const part of [` ${text}`, text]) {
-    for (const history of [reader.rows.select(PRODUCTS_BY_USE), purchases(reader.rows)]) {
+    for (const historyOf of [products, purchases]) {
+      if (found.size === limit) break;
+      const history = historyOf(reader.rows);
       const keys = searchKeysOf(history);
       take<Suggestion>(history, (_row, index) => keys[index]?.includes(part) === true);
     }

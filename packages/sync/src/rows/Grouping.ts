@@ -15,7 +15,9 @@ const BULK = 32;
 
 /** The sorted groups of one index. A group is never changed in place, so its identity says whether it changed. */
 export class Grouping {
-  private readonly groups = new Map<string, readonly Row[]>();
+  private readonly groups: Map<string, readonly Row[]>;
+  /** Groups that nobody has asked for yet. Most never are, so each is sorted only then. */
+  private readonly unsorted = new Map<string, Row[]>();
   private readonly bornAt: string;
   private cachedKeys: readonly string[] | null = null;
 
@@ -24,12 +26,13 @@ export class Grouping {
     rows: Iterable<Row>,
   ) {
     this.bornAt = index.table === 'memberships' ? 'joinedAt' : 'createdAt';
-    const groups = new Map<string, Row[]>();
-    for (const row of rows) this.file(groups, row);
-    for (const [key, group] of groups) this.groups.set(key, group.sort(this.compare));
+    for (const row of rows) this.file(this.unsorted, row);
+    this.groups = new Map(this.unsorted);
   }
 
   group(key: string): readonly Row[] {
+    this.unsorted.get(key)?.sort(this.compare);
+    this.unsorted.delete(key);
     return this.groups.get(key) ?? NO_ROWS;
   }
 

@@ -4,6 +4,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Cell } from '@/components/Cell';
+import { SCREENFUL_AT_ONCE } from '@/components/longLists';
 import { space } from '@/theme';
 
 import type { Entry } from './entries';
@@ -47,6 +48,7 @@ export const ItemList = memo(function ItemList({ view }: { view: ListView }) {
         getItemType={typeOf}
         CellRendererComponent={Cell}
         drawDistance={250}
+        overrideProps={SCREENFUL_AT_ONCE}
         keyboardShouldPersistTaps="handled"
         // Not keyboardDismissMode, which in a browser also fires when the list scrolls to a new item.
         onScrollBeginDrag={Keyboard.dismiss}

@@ -1,6 +1,6 @@
 import { markBought, planUntick } from '@family-organizer/household/shopping';
+import { t } from 'i18next';
 import { memo } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -54,7 +54,6 @@ interface Shown {
 }
 
 function TickableRow({ entry, view, leaving, warning, caption }: Props & Shown) {
-  const { t } = useTranslation();
   const replica = useReplica();
   const { line } = entry;
   const { name, note } = line;
