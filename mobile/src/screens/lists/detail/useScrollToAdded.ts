@@ -25,7 +25,9 @@ export function useScrollToAdded(ref: RefObject<FlashListRef<Entry> | null>, vie
       Math.max(row.y - space.huge, 0),
     );
     // Far rows have only estimated positions, which scrolling to an index corrects as it goes.
-    if (Math.abs(offset - top) > height) void list.scrollToIndex({ index, viewPosition: 0.5 });
+    // Gliding there would draw every row on the way, and a glide upwards is cut short as the list keeps its place.
+    const jumps = row.y < top || offset - top > height;
+    if (jumps) void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
     else if (offset !== top) list.scrollToOffset({ offset });
   }, [added, ref, view]);
 }
