@@ -1,5 +1,4 @@
 import { normalizeName } from '../names';
-import { perRow } from './perRow';
 
 const PLAIN = /^[ -~]*$/;
 const INVISIBLE = /[\u00ad\u061c\u200c-\u200f\u202a-\u202e\u2060-\u2069]|[\ufe00-\ufe0f]/g;
