@@ -77,8 +77,14 @@ test('a pasted list is previewed, added in one step and copied back', async ({ f
   await expect(addField(page)).toHaveValue(tooLong);
 });
 
-test('a new item comes into view, whether its aisle is far below or just above', async ({ family: { ana }, openPhone }) => {
-  await createMarket(ana, Array.from({ length: 20 }, (_, index) => `Cheese no. ${index}`));
+test('a new item comes into view, whether its aisle is far below or just above', async ({
+  family: { ana },
+  openPhone,
+}) => {
+  await createMarket(
+    ana,
+    Array.from({ length: 20 }, (_, index) => `Cheese no. ${index}`),
+  );
   const page = await openMarket(await openPhone(ana));
 
   for (const name of ['Widget', 'Apples', 'Butter', 'Bread']) {

@@ -21,4 +21,6 @@ function Scene({ navigation, children }: Props) {
 }
 
 /** A navigator's `screenLayout`, which keeps the screens that are out of view from slowing the one in front. */
-export const sceneLayout = ({ navigation, children }: Props) => <Scene navigation={navigation}>{children}</Scene>;
+export const sceneLayout = ({ navigation, children }: Props) => (
+  <Scene navigation={navigation}>{children}</Scene>
+);

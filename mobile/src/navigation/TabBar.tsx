@@ -30,7 +30,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     Tasks: useMyDueTaskCount(),
     Bills: useUrgentBillCount(),
   };
-  const open = useLatestCallback((tab: TabName) => navigation.navigate(tab, state.routes.find(({ name }) => name === tab)?.params));
+  const open = useLatestCallback((tab: TabName) =>
+    navigation.navigate(tab, state.routes.find(({ name }) => name === tab)?.params),
+  );
   return (
     <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <Column>

@@ -26,7 +26,9 @@ export const ListCard = memo(function ListCard({ list }: { list: ShoppingList })
   const lines = useFromRows((rows) => linesToBuy(rows, list.id));
   const names = lines.slice(0, PREVIEWED).map(({ name }) => name);
   const preview = names.join(', ') + (lines.length > PREVIEWED ? '…' : '');
-  const allBought = useFromRows((rows) => lines.length === 0 && rows.select(BOUGHT_BY_LIST, list.id).length > 0);
+  const allBought = useFromRows(
+    (rows) => lines.length === 0 && rows.select(BOUGHT_BY_LIST, list.id).length > 0,
+  );
   const status = allBought ? t('lists.allBought') : t('lists.toBuy', { count: lines.length });
   return (
     <Card flush>

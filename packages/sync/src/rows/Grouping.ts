@@ -15,9 +15,7 @@ const BULK = 32;
 
 /** The sorted groups of one index. A group is never changed in place, so its identity says whether it changed. */
 export class Grouping {
-  private readonly groups: Map<string, readonly Row[]>;
-  /** Groups that nobody has asked for yet. Most never are, so each is sorted only then. */
-  private readonly unsorted = new Map<string, Row[]>();
+  private readonly groups = new Map<string, readonly Row[]>();
   private readonly bornAt: string;
   private cachedKeys: readonly string[] | null = null;
 
@@ -26,13 +24,12 @@ export class Grouping {
     rows: Iterable<Row>,
   ) {
     this.bornAt = index.table === 'memberships' ? 'joinedAt' : 'createdAt';
-    for (const row of rows) this.file(this.unsorted, row);
-    this.groups = new Map(this.unsorted);
+    const groups = new Map<string, Row[]>();
+    for (const row of rows) this.file(groups, row);
+    for (const [key, group] of groups) this.groups.set(key, group.sort(this.compare));
   }
 
   group(key: string): readonly Row[] {
-    this.unsorted.get(key)?.sort(this.compare);
-    this.unsorted.delete(key);
     return this.groups.get(key) ?? NO_ROWS;
   }
 
