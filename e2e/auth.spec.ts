@@ -12,7 +12,7 @@ import {
   signUp,
   test,
 } from './support';
-import { button, field } from './support/controls';
+import { button, field, storedText } from './support/controls';
 
 async function createAccount(page: Page, name: string) {
   await button(page, 'Create account').click();
@@ -118,6 +118,7 @@ test('a shared link survives sign-up and reloads, and asks before it joins', asy
   const cleo = await openPhone(undefined, { userAgent: 'Mozilla/5.0 (Linux; Android 15)' });
   await cleo.goto(link);
   await expect(button(cleo, 'Have the app? Open it')).toBeVisible();
+  await expect.poll(() => storedText(cleo)).toContain(family.inviteCode);
   await cleo.reload();
   await createAccount(cleo, 'Cleo');
   await expect(cleo.getByText("You're invited to Casa")).toBeVisible();

@@ -1,7 +1,6 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 
 import { expect, type Locator, type Page } from '@playwright/test';
-import { createInstance } from 'i18next';
 
 import { inRepo } from '../../scripts/lib/paths.js';
 import { button, field } from './controls';
@@ -9,15 +8,11 @@ import type { Member } from './members';
 import { badge, goOffline } from './phone';
 
 /** The app's own words, so that one tour serves every language. */
-function wordsIn(lng: string): (key: string, values?: Record<string, unknown>) => string {
-  const folder = inRepo(`mobile/src/i18n/locales/${lng}`);
-  const files = readdirSync(folder).filter((name) => name.endsWith('.json'));
-  const translation = Object.fromEntries(
-    files.map((name) => [name.replace('.json', ''), JSON.parse(readFileSync(`${folder}/${name}`, 'utf8'))]),
-  );
-  const i18n = createInstance();
-  void i18n.init({ lng, resources: { [lng]: { translation } }, initAsync: false });
-  return (key, values) => i18n.t(key, values ?? {});
+function wordsOf(language: string, key: string, values: Record<string, unknown> = {}): string {
+  const [file, ...path] = key.split('.');
+  const texts = JSON.parse(readFileSync(inRepo(`mobile/src/i18n/locales/${language}/${file}.json`), 'utf8'));
+  const text: string = path.reduce((branch, name) => branch[name], texts);
+  return text.replace(/{{(\w+)}}/g, (_, name: string) => String(values[name]));
 }
 
 type Step = () => Promise<void>;
@@ -29,7 +24,7 @@ export async function tour(
   { ana, cleo }: Record<'ana' | 'cleo', Member>,
   look: (name: string) => Promise<void>,
 ) {
-  const t = wordsIn(language);
+  const t = wordsOf.bind(null, language);
   const control = (key: string, values?: Record<string, unknown>) => button(page, t(key, values)).last();
   const row = (name: RegExp) => button(page, name);
   const dialog = page.getByRole('dialog');
@@ -92,7 +87,7 @@ export async function tour(
         () => entry.fill('milk'),
         sheet('already on list', entry),
         () => entry.fill(''),
-        stop('bought items', control('lists.bought', { count: 1 })),
+        stop('bought items', control('lists.bought_one', { count: 1 })),
         sheet('item editor', control('lists.item.edit', { name: 'Bananas' })),
         sheet('sync', page.getByRole('button').filter({ has: badge(page) })),
         listMenu('aisle order', 'lists.menu.reorder'),
