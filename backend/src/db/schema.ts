@@ -40,8 +40,7 @@ export interface StoredRow extends Synced {
 
 export interface Tables extends Record<PushedTable, StoredRow> {
   schemaVersion: { version: number };
-  /** One row. */
-  /** `id` lasts through the restores of this database's own backups, and `epoch` changes with each. */
+  /** One row. `id` lasts through the restores of this database's own backups, and `epoch` changes with each. */
   instance: { id: string; epoch: string; restoredAt: string | null };
   accounts: AccountRecord;
   sessions: { id: string; userId: string; generation: number; refreshedAt: number };
