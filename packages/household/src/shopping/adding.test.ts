@@ -116,10 +116,11 @@ describe('adding what was just bought', () => {
     expect(recentPurchase(shop.rows, 'milk', shop.as().now)).toBeUndefined();
   });
 
-  it('does not remind the member who bought it and cleared it', () => {
+  it('reminds the member who bought it and cleared it too', () => {
     const shop = afterBenBoughtMilk();
     shop.commit(clearBought(shop.as(BEN), MARKET), BEN);
-    expect(planAdd(shop.as(BEN), MARKET, { name: 'Milk', amount: null, note: null }).kind).toBe('ready');
+    const plan = planAdd(shop.as(BEN), MARKET, { name: 'Milk', amount: null, note: null });
+    expect(plan).toMatchObject({ kind: 'justBought', purchase: { by: BEN } });
   });
 
   it('asks nothing a day later', () => {

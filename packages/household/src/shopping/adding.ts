@@ -78,9 +78,9 @@ export function planAdd(shopper: Shopper, listId: string, wanted: Wanted): Plan 
   const bought = justBoughtLine(shopper.rows, listId, key, shopper.now);
   if (bought) return putBack(shopper, bought, wanted);
   const edits = [newItem(shopper, listId, wanted), ...recordUse(shopper, name, amount)];
-  // Cleared since, or bought from another list. Whoever bought it needs no reminder.
+  // Cleared since, or bought from another list.
   const purchase = recentPurchase(shopper.rows, key, shopper.now);
-  if (!purchase || purchase.by === shopper.userId) return { kind: 'ready', edits };
+  if (!purchase) return { kind: 'ready', edits };
   edits.push(...retractPurchase(shopper, { name, boughtAt: purchase.at }, { wasASlip: false }));
   return { kind: 'justBought', name, purchase, edits };
 }
