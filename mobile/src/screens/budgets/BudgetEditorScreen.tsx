@@ -6,7 +6,12 @@ import {
   deleteRow,
   type BudgetCategory,
 } from '@family-organizer/household';
-import { categoryDraft, readCategoryDraft, type Notation } from '@family-organizer/household/money';
+import {
+  categoryDraft,
+  isNameTaken,
+  readCategoryDraft,
+  type Notation,
+} from '@family-organizer/household/money';
 import { useTranslation } from 'react-i18next';
 
 import { EditorScreen, useLeaveGuard } from '@/components/EditorScreen';
@@ -19,6 +24,7 @@ import { useReplica } from '@/hooks/useReplica';
 import { useRow } from '@/hooks/useRows';
 import type { ScreenProps } from '@/navigation/routes';
 import { AmountField, describeAmountProblem } from '@/screens/money/AmountField';
+import { everyCategory } from '@/screens/money/indexes';
 import { useNotation } from '@/screens/money/useNotation';
 import { useRowId } from '@/screens/money/useRowId';
 import { useViewedMonth } from '@/screens/money/useViewedMonth';
@@ -56,7 +62,9 @@ function BudgetForm({ title, category, viewed, notation }: Props) {
 
   function save() {
     const draft = readCategoryDraft(form.values, notation);
+    const taken = isNameTaken(draft.fields.name, replica.rows.select(everyCategory), category?.id);
     const fields = form.check(budgetCategoryFields, draft.fields, {
+      name: taken ? t('budgets.nameTaken') : undefined,
       monthlyLimitMinor: describeAmountProblem(draft.amountProblem, notation),
     });
     if (!fields) return;

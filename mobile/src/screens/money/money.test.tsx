@@ -81,6 +81,26 @@ describe('Budgets', () => {
     expect(screen.getByText('over by €10.00')).toBeOnTheScreen();
   });
 
+  it("refuses another budget's name, but lets twins that were made offline be edited", async () => {
+    const { sync, rowsOf } = await open('Budgets', ({ add, ben }) => {
+      add('budgetCategories', { name: 'Health', monthlyLimitMinor: 0 });
+      add('budgetCategories', { name: 'health', monthlyLimitMinor: 0 }, ben);
+    });
+    await press('New budget');
+    await fill('Category name', ' HEALTH ');
+    await press('Save');
+    expect(screen.getByText(/^Another budget has this name/)).toBeOnTheScreen();
+    await fill('Category name', 'Leisure');
+    await press('Save');
+
+    await press(/^Health,/);
+    await fill('Monthly limit', '300');
+    await press('Save');
+    await sync();
+    const limits = rowsOf('budgetCategories').map(({ name, monthlyLimitMinor }) => [name, monthlyLimitMinor]);
+    expect(Object.fromEntries(limits)).toEqual({ Health: 30_000, health: 0, Leisure: 0 });
+  });
+
   it('saves the draft of a budget that another member deleted as a new one', async () => {
     const { ben, sync, rowsOf } = await open('Budgets', addHealth);
     await press(/^Health,/);

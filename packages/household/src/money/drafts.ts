@@ -1,5 +1,6 @@
 import { monthOf } from '../calendar';
 import type { BudgetCategory, Expense, Fields } from '../rows/tables';
+import { normalizeName } from '../names';
 import { editableAmount } from './formatAmount';
 import type { Notation } from './notation';
 import { readAmount, type AmountProblem, type AmountReading } from './readAmount';
@@ -40,6 +41,12 @@ export function readCategoryDraft(
 ): DraftReading<Fields<'budgetCategories'>> {
   const limit = readAmount(draft.monthlyLimitMinor.trim() || '0', notation, { allowZero: true });
   return withAmount(limit, (monthlyLimitMinor) => ({ name: draft.name.trim(), monthlyLimitMinor }));
+}
+
+/** Two budgets of one name could not be told apart. Twins that were made offline can still be edited. */
+export function isNameTaken(name: string, categories: readonly BudgetCategory[], editedId?: string): boolean {
+  const namesakes = categories.filter((category) => normalizeName(category.name) === normalizeName(name));
+  return namesakes.length > 0 && !namesakes.some(({ id }) => id === editedId);
 }
 
 export interface ExpenseDraft {
