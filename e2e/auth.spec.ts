@@ -86,7 +86,7 @@ test('a refused sign-in or sign-up says why and keeps what was typed', async ({ 
   await expect(alert).toHaveText('Connect to sign in the first time');
   await goOnline(page);
   await button(page, 'Sign in').click();
-  await expect(alert).toContainText('Wrong credentials');
+  await expect(alert).toContainText('wrong credentials');
   await expectAccessible(page);
 
   await button(page, 'Forgot password?').click();
