@@ -5,7 +5,7 @@ import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 
-import { fill, press, renderApp, see } from '@/testing/renderApp';
+import { fill, fire, press, renderApp, see } from '@/testing/renderApp';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
@@ -49,6 +49,20 @@ describe('the Family tab', () => {
     await press('Make new code');
     await see(/Valid until/);
     expect(screen.getByTestId('invitation-code')).not.toHaveTextContent(old);
+  });
+
+  it("shows a member's role, date joined and open tasks", async () => {
+    await openFamilyTab({
+      before({ add, ben }) {
+        add('tasks', { title: 'Bins', assigneeId: ben.user.id });
+        add('tasks', { title: 'Plants', assigneeId: ben.user.id, status: 'done' });
+      },
+    });
+    await press('Ben, Member, 1 open task');
+    await see('Member');
+    await see(/^Joined \S/);
+    await see('Bins');
+    expect(screen.queryByText('Plants')).toBeNull();
   });
 
   it('adds a child once, although the first answer is lost', async () => {
@@ -119,6 +133,16 @@ describe('the settings', () => {
     const [uri, { mimeType }] = shareAsync.mock.lastCall;
     expect(mimeType).toBe('application/json');
     expect(JSON.parse(await new File(uri).text()).shoppingLists).toMatchObject([{ name: 'Market' }]);
+  });
+
+  it('change the colour for the whole family', async () => {
+    const { ana, ben, sync } = await openFamilyTab();
+    await press('Account and settings');
+    await press('Name and colour');
+    await fire(screen.getByLabelText('Pink'), 'press');
+    await press('Save');
+    await sync();
+    expect(ben.replica.rows.get('users', ana.user.id).avatarColor).toBe('#a8436f');
   });
 
   it('send what is waiting before signing out, without a question', async () => {

@@ -2,7 +2,7 @@ import { deleteRow, updateRow } from '@family-organizer/household';
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { FlashList } from '@shopify/flash-list';
-import { Keyboard } from 'react-native';
+import { Keyboard, Platform } from 'react-native';
 
 import { fill, fire, press, renderApp } from '@/testing/renderApp';
 
@@ -138,6 +138,47 @@ describe('List detail', () => {
     });
     expect(within(item(/^Soap/)).getByText('Also on Pharmacy')).toBeOnTheScreen();
     expect(within(item(/^Tea/)).getByText(/^Just bought by Ben/)).toBeOnTheScreen();
+  });
+
+  it('undoes a tick and a delete', async () => {
+    const { stored } = await openMarket([{ name: 'Milk', note: 'Blue' }]);
+    await press(/^Milk/, 'checkbox');
+    expect(stored('Milk').bought).toBe(true);
+    await press('Undo');
+    await gesture(item(/^Milk/), 'delete');
+    expect(names()).toEqual([]);
+    await press('Undo');
+    expect(stored('Milk')).toMatchObject({ bought: false, boughtBy: null, note: 'Blue', deletedAt: null });
+  });
+
+  it('says who bought something that has been cleared since, and puts it back', async () => {
+    await openMarket([{ name: 'Milk' }]);
+    await press('Milk', 'checkbox');
+    await press('Clear bought');
+    await type('Milk');
+    expect(screen.getByText(/^Milk · Bought by Ana · /)).toBeOnTheScreen();
+    await press('Put it back on the list');
+    expect(names()).toEqual(['Milk']);
+  });
+
+  it('renames the list, and moves an item to another', async () => {
+    let pharmacy;
+    const { ben, ids, sync } = await openMarket([{ name: 'Soap' }], ({ add }) => {
+      pharmacy = add('shoppingLists', { name: 'Pharmacy' });
+    });
+    await press('List options');
+    await press('Rename list');
+    await fill('List name', 'Corner shop');
+    await press('Save');
+
+    await press('Edit Soap');
+    if (Platform.OS === 'ios') await press('List');
+    await fire(screen.UNSAFE_getAllByProps({ prompt: 'List' })[0], 'valueChange', pharmacy);
+    await press('Save');
+    expect(screen.getByText('Moved to Pharmacy')).toBeOnTheScreen();
+    await sync();
+    expect(ben.replica.rows.get('shoppingLists', ids.Market).name).toBe('Corner shop');
+    expect(ben.replica.rows.get('listItems', ids.Soap).listId).toBe(pharmacy);
   });
 
   it('suggests from the family’s history, and forgets on request', async () => {

@@ -1,4 +1,5 @@
 import { addDays, dayOf, deleteRow, updateRow } from '@family-organizer/household';
+import { thisWeekend } from '@family-organizer/household/tasks';
 import { act, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
@@ -88,6 +89,43 @@ it('keeps a row in place while it is cycled, and undoes a completion with its ne
   await press('Undo');
   await sync();
   expect(tasksOn(ben)).toMatchObject([{ status: 'in_progress', completedAt: null }]);
+});
+
+it('undoes reopening a chore, with its next turn', async () => {
+  const { ben, sync } = await openTasks(({ add }) =>
+    add('tasks', { title: 'Cat', status: 'in_progress', dueDate: today, repeat: DAILY }),
+  );
+  const statuses = () =>
+    tasksOn(ben)
+      .map(({ status }) => status)
+      .sort();
+  await press('Cat: In progress');
+  await press('Cat: Completed');
+  await sync();
+  expect(statuses()).toEqual(['todo']);
+  await press('Undo');
+  await sync();
+  expect(statuses()).toEqual(['done', 'todo']);
+});
+
+it('sets a due date with one tap, and undoes a delete', async () => {
+  const { ben, sync } = await openTasks(({ add }) => add('tasks', { title: 'Garage' }));
+  const days = { Today: today, Tomorrow: addDays(today, 1), 'This weekend': thisWeekend(today) };
+  for (const [chip, dueDate] of Object.entries(days)) {
+    await fire(screen.getByText('Garage'), 'press');
+    await press(chip);
+    await press('Save');
+    await sync();
+    expect(tasksOn(ben)).toMatchObject([{ dueDate }]);
+  }
+
+  await fire(screen.getByText('Garage'), 'press');
+  await press('Delete');
+  await sync();
+  expect(tasksOn(ben)).toEqual([]);
+  await press('Undo');
+  await sync();
+  expect(tasksOn(ben)).toMatchObject([{ title: 'Garage' }]);
 });
 
 it('brings the next turn back when reopening a chore loses to a later edit', async () => {
