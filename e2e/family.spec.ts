@@ -104,6 +104,7 @@ test('a removed member is told, keeps nothing and sends nothing, and their name 
   expect((await ana.rows('tasks')).map(({ assigneeId }) => assigneeId)).toEqual([null, null, null]);
   await openTab(admin, 'Bills');
   await expect(admin.getByText(/Paid by Ben/)).toBeVisible();
+  await expect(admin.getByTestId('bills-paid')).toHaveText('€84.00');
   await openTab(admin, 'Lists');
   await admin.getByText('Market', { exact: true }).click();
   await button(admin, 'Bought (1)').click();

@@ -33,6 +33,7 @@ it('counts actions while offline, words each, and sends them on "Try now"', asyn
   for (const words of ["You're offline", 'Marked bought', 'Rice and 1 more', 'Added to Market']) {
     expect(screen.getByText(words)).toBeOnTheScreen();
   }
+  expect(screen.getByText(/Last synced at \d/)).toBeOnTheScreen();
 
   ana.network.offline = false;
   await press('Try now');
