@@ -10,7 +10,7 @@ import type { Snapshot } from './snapshot';
 import { tablesAt, untyped } from './tables';
 
 /**
- * Gives the function that puts the present sessions and passwords in place of those of the backup. An account that
+ * Gives the function that puts the present sessions, passwords and Apple links in place of those of the backup. An account that
  * only the backup has was deleted, unless an earlier restore took it away: then it keeps the backup's sessions.
  */
 async function setSignInsAside(db: Db, restoredSince: boolean) {
@@ -19,16 +19,18 @@ async function setSignInsAside(db: Db, restoredSince: boolean) {
   };
   await run(
     `create temporary table "keptSessions" as select * from sessions`,
-    `create temporary table "keptPasswords" as select id, "passwordHash" from accounts`,
+    `create temporary table "keptSignIns" as select id, "passwordHash", "appleSubject" from accounts`,
   );
   return () =>
     run(
-      `delete from sessions ${restoredSince ? `where "userId" in (select id from "keptPasswords")` : ''}`,
+      `delete from sessions ${restoredSince ? `where "userId" in (select id from "keptSignIns")` : ''}`,
       `insert into sessions select * from "keptSessions" where "userId" in (select id from accounts)`,
-      `update accounts set "passwordHash" = kept."passwordHash"
-        from "keptPasswords" as kept where kept.id = accounts.id`,
+      // An Apple ID may have moved to another account since, and can belong to only one.
+      `update accounts set "appleSubject" = null where "appleSubject" in (select "appleSubject" from "keptSignIns")`,
+      `update accounts set "passwordHash" = kept."passwordHash", "appleSubject" = kept."appleSubject"
+        from "keptSignIns" as kept where kept.id = accounts.id`,
       `drop table "keptSessions"`,
-      `drop table "keptPasswords"`,
+      `drop table "keptSignIns"`,
     );
 }
 
@@ -49,7 +51,7 @@ async function load(database: Database, snapshot: Snapshot, migrations: readonly
 /**
  * Puts a snapshot in place of everything in the database. Call it inside a transaction.
  *
- * If the snapshot came from this database, its sessions and passwords stay: a phone that has signed in
+ * If the snapshot came from this database, its ways to sign in stay: a phone that has signed in
  * since can send back what it holds, and one that was signed out, or a password that was changed, gets no way in.
  */
 export async function replaceData(

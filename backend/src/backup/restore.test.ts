@@ -80,6 +80,22 @@ describe.each(DIALECTS)('on %s', (dialect) => {
     expect(await statuses()).toEqual([200, 200, 401, 200]);
   });
 
+  test('an Apple ID stays with the account that has it now', async () => {
+    const { home, ana, ben, file, restoreAndStart } = await backedUp(dialect);
+    const link = ({ email }: Person, appleSubject: string | null) =>
+      home.withDatabase(({ db }) =>
+        db.updateTable('accounts').set({ appleSubject }).where('email', '=', email).execute(),
+      );
+    await link(ben, 'apple-id');
+    await backUp(home.settings, file);
+    await link(ben, null);
+    await link(ana, 'apple-id');
+    await restoreAndStart();
+
+    const accounts = await Promise.all([ana, ben].map((person) => person.ok('GET /account')));
+    expect(accounts.map(({ appleLinked }) => appleLinked)).toEqual([true, false]);
+  });
+
   test("undoing the restore of another server's backup signs nobody out", async () => {
     const [{ ana, restoreAndStart }, other] = [await backedUp(dialect), await backedUp('sqlite')];
     const { kept } = await restoreAndStart(other.file);
