@@ -23,7 +23,7 @@ export async function writeServiceWorker(folder) {
   const { manifestEntries, warnings } = await getManifest({
     globDirectory: folder,
     // Fonts for other alphabets and the home-screen icons are fetched by those who need them.
-    globPatterns: ['index.html', 'icon.svg', '_expo/**', 'assets/**'],
+    globPatterns: ['index.html', 'icon.svg', '{_expo,assets}/**'],
     globIgnores: ['**/nunito-{cyrillic,vietnamese,latin-ext}-*'],
     // Their names carry a hash, so the copy that the page has just fetched will do.
     dontCacheBustURLsMatching: /^(_expo|assets)\//,
