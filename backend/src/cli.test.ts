@@ -54,6 +54,12 @@ test.each([
     () => ({ DATA_DIR: join(server.dataDir, 'token-secret', 'data') }),
     'set DATA_DIR',
   ],
+  [
+    'a data folder that no file system will make',
+    [],
+    () => ({ DATA_DIR: '/proc/family/data' }),
+    'set DATA_DIR',
+  ],
   ['a bad setting', [], () => ({ SIGNUP: 'closed' }), 'SIGNUP'],
   ['an unknown email', ['reset-password', 'nobody@example.com'], () => ({}), 'No account'],
 ])('%s ends the command with one sentence', async (_, args, settings, advice) => {

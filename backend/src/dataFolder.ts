@@ -1,17 +1,9 @@
 import { randomBytes } from 'node:crypto';
-import {
-  accessSync,
-  constants,
-  existsSync,
-  linkSync,
-  mkdirSync,
-  readFileSync,
-  rmSync,
-  writeFileSync,
-} from 'node:fs';
+import { accessSync, constants, existsSync, linkSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { codeOf, OperatorError } from './errors';
+import { makePrivateFolder } from './folders';
 
 export const SQLITE_FILE = 'family-organizer.db';
 export const SECRET_FILE = 'token-secret';
@@ -21,7 +13,7 @@ const OWNER_ONLY = 0o600;
 /** Makes the folder if need be, and gives `use` the path of a file in it. */
 function withDataFile<Result>(dataDir: string, name: string, use: (path: string) => Result): Result {
   try {
-    mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+    makePrivateFolder(dataDir);
     accessSync(dataDir, constants.W_OK);
     return use(join(dataDir, name));
   } catch (cause) {

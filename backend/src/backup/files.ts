@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { createWriteStream } from 'node:fs';
-import { mkdir, open, rename, rm } from 'node:fs/promises';
+import { open, rename, rm } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Writable } from 'node:stream';
 
+import { makePrivateFolder } from '../folders';
 import type { Settings } from '../settings';
 
 export const DRAFT_SUFFIX = '.partial';
@@ -20,7 +21,7 @@ export async function writeAtomically(
   file: string,
   write: (draft: Writable) => Promise<void>,
 ): Promise<void> {
-  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  makePrivateFolder(dirname(file));
   const path = `${file}.${randomUUID().slice(0, 8)}${DRAFT_SUFFIX}`;
   try {
     await write(createWriteStream(path, { flags: 'wx', mode: 0o600, flush: true }));
