@@ -45,12 +45,14 @@ describe.runIf(TEST_DATABASE_URL)('two nodes behind round-robin', () => {
     const saved = [];
 
     /** Edits through the node until the listener hears one, since the nodes may still be finding each other. */
-    async function expectNudgesCross(node, listener, description = null) {
+    async function expectNudgesCross(node, listener, padding = '') {
+      // A late nudge from the listener's own node, for an earlier edit, must not count.
+      const description = randomUUID() + padding;
       const there = new Person(sendOverHttp(node.url), Date.now, ana.session);
-      listener.nudges.length = 0;
       await until(async () => {
         saved.push(await there.add('tasks', { title: 'Bins', description }));
-        return listener.nudges.filter(({ changes }) => changes?.tasks[0].description === description).length;
+        return listener.nudges.filter(({ changes }) => changes?.tasks?.[0].description === description)
+          .length;
       }).toBeGreaterThan(0);
     }
 
@@ -58,7 +60,7 @@ describe.runIf(TEST_DATABASE_URL)('two nodes behind round-robin', () => {
       nodes.map(({ url }) => listenForNudges(url, ben.session.accessToken)),
     );
     await expectNudgesCross(nodes[0], listeners[1]);
-    await expectNudgesCross(nodes[1], listeners[0], '\u0001'.repeat(2000));
+    await expectNudgesCross(nodes[1], listeners[0], '\u0001'.repeat(1900));
 
     await cluster.stop();
     for (const { url } of nodes) {
